@@ -1,0 +1,15 @@
+import { removeById, upsertById } from '@/lib/collections';
+
+import type { PlanEntry } from '../schema';
+import type { Update } from './apply-update';
+import type { Draft } from './household';
+
+export const savePlanEntry: Update<Draft<PlanEntry>> = (data, draft, { createId }) => ({
+  ...data,
+  planEntries: upsertById(data.planEntries, { ...draft, id: draft.id ?? createId() }),
+});
+
+export const deletePlanEntry: Update<string> = (data, entryId) => ({
+  ...data,
+  planEntries: removeById(data.planEntries, entryId),
+});
