@@ -1,0 +1,10 @@
+/** Relative to the private directory, as are the two paths below. */
+export const PHOTO_DIRECTORY = 'photos';
+
+export function getPhotoPath(photoId: string): string {
+  return `${PHOTO_DIRECTORY}/${photoId}.jpg`;
+}
+
+export function getThumbnailPath(photoId: string): string {
+  return `${PHOTO_DIRECTORY}/${photoId}.thumbnail.jpg`;
+}
