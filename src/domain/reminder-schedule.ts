@@ -7,12 +7,24 @@ import {
 } from './calendar-date';
 import { EXPIRY_NOTICE_DAYS, getKitCheckDueDate } from './expiry';
 import type { Overview } from './overview';
-import type { AppData, Reminder } from './schema';
+import type { AppData, Reminder, Settings } from './schema';
 
 const REMINDER_HOUR = 9;
 const KIT_CHECK_REMINDER_ID = 'kit-check';
+const EXPIRY_REMINDER_ID_PREFIX = 'expiry-';
 // iOS keeps 64 pending requests.
 const MAX_SCHEDULED_REMINDERS = 60;
+
+export function areRemindersEnabled({ premium, notifications }: Settings): boolean {
+  return premium && notifications;
+}
+
+/** Returns the id of the item that `reminderId` is for, or null for the kit check. */
+export function getReminderItemId(reminderId: string): string | null {
+  return reminderId === KIT_CHECK_REMINDER_ID
+    ? null
+    : reminderId.slice(EXPIRY_REMINDER_ID_PREFIX.length);
+}
 
 /** Returns `date`, or tomorrow when 09:00 on `date` has passed. */
 function deferPastDate(date: CalendarDate, now: Date): CalendarDate {
@@ -31,7 +43,7 @@ export function calculateExpiryReminderTime(expiry: string, now: Date): Date {
  * Returns `data` itself when nothing changes.
  */
 export function syncReminders(data: AppData, now: Date): AppData {
-  if (!data.settings.premium || !data.settings.notifications) return removeOrphanReminders(data);
+  if (!areRemindersEnabled(data.settings)) return removeOrphanReminders(data);
   const storedByItemId = new Map(data.reminders.map((reminder) => [reminder.itemId, reminder]));
   const reminders: Reminder[] = [];
 
@@ -59,7 +71,7 @@ function createCheckReminder(dueDate: CalendarDate, now: Date): Reminder {
 
 function createExpiryReminder(itemId: string, expiry: CalendarDate, now: Date): Reminder {
   const fireAt = toCalendarDate(calculateExpiryReminderTime(expiry, now));
-  return { id: `expiry-${itemId}`, itemId, kind: 'expiry', fireAt, expiry };
+  return { id: EXPIRY_REMINDER_ID_PREFIX + itemId, itemId, kind: 'expiry', fireAt, expiry };
 }
 
 function removeOrphanReminders(data: AppData): AppData {
@@ -69,10 +81,23 @@ function removeOrphanReminders(data: AppData): AppData {
   return reminders.length === data.reminders.length ? data : { ...data, reminders };
 }
 
+/** True when the change saved an expiry date, turned reminders on or marked the kits as checked. */
+export function isReminderRequested(previous: AppData, next: AppData): boolean {
+  if (!previous.settings.premium || !areRemindersEnabled(next.settings)) return false;
+  if (!previous.settings.notifications) return true;
+  if (previous.settings.lastCheckAt !== next.settings.lastCheckAt) return true;
+  if (previous.reminders === next.reminders) return false;
+  const previousReminders = new Set(previous.reminders);
+  return next.reminders.some((reminder) => !previousReminders.has(reminder));
+}
+
 export type ScheduledReminder = { reminder: Reminder; fireTime: Date };
 
 /** The reminders that the system must hold at `now`: the kit check, then the soonest, 60 in all. */
-export function calculateReminderSchedule({ data, kits }: Overview, now: Date): ScheduledReminder[] {
+export function calculateReminderSchedule(
+  { data, kits }: Overview,
+  now: Date
+): ScheduledReminder[] {
   if (!data.settings.notifications) return [];
   const visibleItemIds = new Set<string>();
   for (const { entries } of kits) {
