@@ -1,0 +1,12 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withUniwindConfig } = require('uniwind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+// Skia runs in the browser as WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+// Uniwind resolves cssEntryFile from the working directory, which is the repository root.
+module.exports = withUniwindConfig(config, { cssEntryFile: './global.css' });
