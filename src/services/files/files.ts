@@ -5,8 +5,12 @@ export type FileDirectory = {
   exists: (path: string) => boolean;
   /** Names of the entries directly inside `path`; empty when `path` is missing. */
   list: (path: string) => string[];
+  /** Size of the file in bytes. */
+  getSize: (path: string) => number;
   readText: (path: string) => Promise<string>;
   readBytes: (path: string) => Promise<Uint8Array>;
+  /** Reads `length` bytes from `offset`, or fewer at the end of the file. */
+  readRange: (path: string, offset: number, length: number) => Promise<Uint8Array>;
   readBase64: (path: string) => Promise<string>;
   write: (path: string, content: string | Uint8Array) => Promise<void>;
   append: (path: string, content: Uint8Array) => Promise<void>;

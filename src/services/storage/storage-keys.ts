@@ -1,0 +1,2 @@
+export const APP_DATA_KEY = 'tideover.app-data';
+export const DIAGNOSTICS_KEY = 'tideover.diagnostics';
