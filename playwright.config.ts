@@ -1,12 +1,10 @@
-import { execFileSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
 import { VIEWPORT } from './e2e/support/display-options';
+import { findChromium } from './scripts/find-chromium';
 
 const SERVER_PORT = 8099;
 const previewUrl = process.env.PREVIEW_URL;
-const chromiumPath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
 // Playwright empties its output directory, so concurrent runs need one each. Workers inherit the id.
 process.env.E2E_RUN_ID ??= String(process.pid);
@@ -20,7 +18,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: previewUrl ?? `http://localhost:${SERVER_PORT}`,
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: { executablePath: findChromium() },
     viewport: VIEWPORT,
     isMobile: true,
     hasTouch: true,

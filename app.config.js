@@ -1,0 +1,124 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
+const { version } = require('./package.json');
+
+const APP_ID = 'app.tideover';
+const MOSS = '#44583A';
+const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
+
+// prettier-ignore
+const SUPPORTED_LOCALES = [
+  'be', 'bg', 'bs', 'ca', 'cs', 'da', 'de', 'el', 'en', 'es', 'et', 'eu', 'fi', 'fr',
+  'ga', 'gl', 'hr', 'hu', 'hy', 'is', 'it', 'ka', 'lb', 'lt', 'lv', 'mk', 'mt', 'nb',
+  'nl', 'pl', 'pt-PT', 'ro', 'ru', 'sk', 'sl', 'sq', 'sr', 'sv', 'tr', 'uk',
+];
+
+// iOS finds a font by the PostScript name in its file, so Android registers the same names.
+const FONTS = [
+  ['Inter', 'inter'],
+  ['NotoSansArmenian', 'noto-sans-armenian'],
+  ['NotoSansGeorgian', 'noto-sans-georgian'],
+].flatMap(([typeface, packageName]) =>
+  Object.entries({ Regular: 400, SemiBold: 600 }).map(([style, weight]) => ({
+    fontFamily: `${typeface}-${style}`,
+    weight,
+    path: `./node_modules/@expo-google-fonts/${packageName}/${weight}${style}/${typeface}_${weight}${style}.ttf`,
+  }))
+);
+
+/** The value goes into InfoPlist.strings unescaped, where `"` or `\` would end or corrupt it. */
+function escapeStringsValue(text) {
+  return text.replaceAll(/["\\]/g, '\\$&');
+}
+
+function readPermissionTexts(tag) {
+  return require(path.join(LOCALES_DIRECTORY, tag, 'app.json')).permissions;
+}
+
+function createLocaleEntry(tag) {
+  const { camera, photos } = readPermissionTexts(tag);
+  const ios = {
+    NSCameraUsageDescription: escapeStringsValue(camera),
+    NSPhotoLibraryUsageDescription: escapeStringsValue(photos),
+  };
+  return [tag, { ios }];
+}
+
+const translatedTags = SUPPORTED_LOCALES.filter((tag) =>
+  existsSync(path.join(LOCALES_DIRECTORY, tag, 'app.json'))
+);
+const englishPermissionTexts = readPermissionTexts('en');
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Tideover',
+  slug: 'tideover',
+  scheme: 'tideover',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: MOSS,
+  experiments: { reactCompiler: true },
+  locales: Object.fromEntries(translatedTags.map(createLocaleEntry)),
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: '1',
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    versionCode: 1,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: MOSS,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+  plugins: [
+    './plugins/with-local-notifications-only',
+    './plugins/with-data-extraction-rules',
+    'expo-router',
+    'expo-iap',
+    ['expo-localization', { supportedLocales: SUPPORTED_LOCALES }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: MOSS }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: englishPermissionTexts.camera,
+        photosPermission: englishPermissionTexts.photos,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-font',
+      {
+        ios: { fonts: FONTS.map((font) => font.path) },
+        android: {
+          fonts: FONTS.map(({ fontFamily, ...definition }) => ({
+            fontFamily,
+            fontDefinitions: [definition],
+          })),
+        },
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 180,
+        backgroundColor: '#F5F6F3',
+        dark: { image: './assets/splash-dark.png', backgroundColor: '#0C0F0B' },
+      },
+    ],
+  ],
+};
