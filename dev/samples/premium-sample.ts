@@ -1,10 +1,11 @@
 import { addCalendarDays, type CalendarDate } from '@/domain/calendar-date';
 import type { Member, PlanEntry } from '@/domain/schema';
-import type { Update } from '@/domain/updates/apply-update';
 import { savePet } from '@/domain/updates/household';
 import { saveMember } from '@/domain/updates/members';
+import { addPhoto, renamePhoto } from '@/domain/updates/photos';
 import { savePlanEntry } from '@/domain/updates/plan';
 import { grantPremium } from '@/domain/updates/purchase';
+import { getPhotoPath } from '@/services/photos/photo-paths';
 
 import { createPresetPack, type DataEditor } from './data-editor';
 import { tickItems } from './family-sample';
@@ -31,18 +32,6 @@ const PLAN_ENTRIES: (Pick<PlanEntry, 'kind' | 'value'> & Partial<PlanEntry>)[] =
 ];
 
 const PHOTO_TITLES = ['Passport', 'Insurance', 'Prescription'];
-
-const addPhotoRecord: Update<{ title: string; createdAt: CalendarDate }> = (
-  data,
-  fields,
-  context
-) => {
-  const id = context.createId();
-  return {
-    ...data,
-    docPhotos: [...data.docPhotos, { ...fields, id, fileUri: `photos/${id}.jpg` }],
-  };
-};
 
 export function buyPremium(editor: DataEditor): void {
   editor.runUpdate(grantPremium, {
@@ -88,5 +77,9 @@ export function addPremiumData(editor: DataEditor, today: CalendarDate): void {
       id: null,
     });
   }
-  for (const title of PHOTO_TITLES) editor.runUpdate(addPhotoRecord, { title, createdAt: today });
+  PHOTO_TITLES.forEach((title, index) => {
+    const id = `sample-photo-${index + 1}`;
+    editor.runUpdate(addPhoto, { id, fileUri: getPhotoPath(id) });
+    editor.runUpdate(renamePhoto, { id, title });
+  });
 }

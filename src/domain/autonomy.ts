@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from '@/lib/collections';
+import { groupBy } from '@/lib/collections';
 
 import type { Amount } from './amount';
 import { addCalendarDays, type CalendarDate } from './calendar-date';
@@ -79,25 +79,39 @@ export function summarizeAutonomy(homeKit: KitSummary): Autonomy {
   return calculateAutonomy(homeKit, getHeldAmounts(homeKit));
 }
 
+/** The hours that `supply` would last if the kit held `addedAmount` more of it. */
+export function calculateHoursWithAddedStock(
+  homeKit: KitSummary,
+  supply: GaugeSupply,
+  addedAmount: Amount
+): number {
+  const heldAmounts = getHeldAmounts(homeKit);
+  heldAmounts[supply] += addedAmount;
+  return calculateAutonomy(homeKit, heldAmounts)[supply].hours;
+}
+
 export type AutonomyDrop = { date: CalendarDate; hours: number };
 
 /** The first day on which expiring stock lowers the hours, with the hours from that day. */
-export function forecastAutonomyDrop(homeKit: KitSummary, today: CalendarDate): AutonomyDrop | null {
+export function forecastAutonomyDrop(
+  homeKit: KitSummary,
+  today: CalendarDate
+): AutonomyDrop | null {
   const heldAmounts = getHeldAmounts(homeKit);
   const currentHours = calculateAutonomy(homeKit, heldAmounts).hours;
-  const usableStock = GAUGE_SUPPLIES.flatMap(
-    (supply) => findEntry(homeKit, supply)?.stock ?? []
-  ).filter((item) => !isExpired(item, today));
-  const stockByExpiry = groupBy(usableStock, (item) => item.expiry);
+  const usableStock = GAUGE_SUPPLIES.flatMap((supply) =>
+    (findEntry(homeKit, supply)?.stock ?? []).map((item) => ({ supply, item }))
+  ).filter(({ item }) => !isExpired(item, today));
+  const stockByExpiry = groupBy(usableStock, ({ item }) => item.expiry);
   const expiryDates = [...stockByExpiry.keys()].filter((date) => date !== null).sort();
 
   for (const expiry of expiryDates) {
-    for (const supply of GAUGE_SUPPLIES) {
-      const items = stockByExpiry.get(expiry)?.filter((item) => item.category === supply) ?? [];
-      heldAmounts[supply] -= sumBy(items, calculateStockAmount);
+    for (const { supply, item } of stockByExpiry.get(expiry) ?? []) {
+      heldAmounts[supply] -= calculateStockAmount(item);
     }
     const { hours } = calculateAutonomy(homeKit, heldAmounts);
-    if (hours !== null && hours !== currentHours) return { date: addCalendarDays(expiry, 1), hours };
+    if (hours !== null && hours !== currentHours)
+      return { date: addCalendarDays(expiry, 1), hours };
   }
   return null;
 }

@@ -1,19 +1,21 @@
 // JSON escapes control characters and lone surrogates to six bytes each, which would let the
-// largest document exceed Android's 2 MB value limit.
-const UNSTORABLE_CHARACTERS = /(?!\n)[\p{Cc}\p{Cs}]/gu;
+// largest document exceed Android's 2 MB value limit. The pattern avoids \p{Cs}, which Babel
+// compiles to one that also consumes the preceding character.
+const SURROGATE_PAIR_OR_UNSTORABLE =
+  /([\uD800-\uDBFF][\uDC00-\uDFFF])|[^\n -~\u00A0-\uD7FF\uE000-\uFFFF]/g;
+
+function removeUnstorableCharacters(text: string): string {
+  return text.replace(SURROGATE_PAIR_OR_UNSTORABLE, '$1');
+}
 
 export function isStorableText(text: string): boolean {
-  return text.search(UNSTORABLE_CHARACTERS) === -1;
+  return removeUnstorableCharacters(text) === text;
 }
 
 /** Trims `text` and removes control characters. Line breaks are kept, as "\n". */
 export function normalizeParagraphs(text: string): string {
-  return text
-    .replace(/\r\n?/g, '\n')
-    .replace(/\t/g, ' ')
-    .replace(UNSTORABLE_CHARACTERS, '')
-    .normalize('NFC')
-    .trim();
+  const spacedText = text.replace(/\r\n?/g, '\n').replace(/\t/g, ' ');
+  return removeUnstorableCharacters(spacedText).normalize('NFC').trim();
 }
 
 /** Like `normalizeParagraphs`, with every run of white space reduced to one space. */

@@ -9,9 +9,11 @@ type ItemOrigin = Pick<Item, 'sourceId' | 'name'> & { templateKey: TemplateKey }
 
 function listOrigins({ household, pets, members }: AppData): ItemOrigin[] {
   return [
-    ...household.treatments.map(
-      ({ id }): ItemOrigin => ({ templateKey: 'treatment', sourceId: id, name: '' })
-    ),
+    ...household.treatments.map(({ id }): ItemOrigin => ({
+      templateKey: 'treatment',
+      sourceId: id,
+      name: '',
+    })),
     ...pets.map(({ id }): ItemOrigin => ({ templateKey: 'petFood', sourceId: id, name: '' })),
     ...members.flatMap(({ id, specialNeeds }) =>
       specialNeeds.map((name): ItemOrigin => ({ templateKey: 'specialNeed', sourceId: id, name }))
@@ -32,16 +34,23 @@ export function syncGeneratedItems(data: AppData, { createId }: UpdateContext): 
       .filter((kit) => ITEM_TEMPLATES[origin.templateKey].kitTypes.includes(kit.type))
       .map((kit) => ({ ...origin, kitId: kit.id }))
   );
-  const requiredKeys = new Set(requiredItems.map(getOriginKey));
+  const requiredNames = new Map(requiredItems.map((fields) => [getOriginKey(fields), fields.name]));
   const generatedItems = data.items.filter((item) => item.sourceId !== null);
   const existingKeys = new Set(generatedItems.map(getOriginKey));
   const obsoleteIds = new Set(
-    generatedItems.filter((item) => !requiredKeys.has(getOriginKey(item))).map((item) => item.id)
+    generatedItems.filter((item) => !requiredNames.has(getOriginKey(item))).map((item) => item.id)
   );
   const addedItems = requiredItems
     .filter((fields) => !existingKeys.has(getOriginKey(fields)))
     .map((fields) => createTemplateItem(fields.templateKey, { ...fields, id: createId() }));
-  const keptItems = data.items.filter((item) => !obsoleteIds.has(item.parentItemId ?? item.id));
+  const keptItems = data.items
+    .filter((item) => !obsoleteIds.has(item.parentItemId ?? item.id))
+    .map((item) => {
+      if (item.templateKey !== 'specialNeed') return item;
+      // A need that was retyped in another case keeps its item, under the new spelling.
+      const name = requiredNames.get(getOriginKey(item)) ?? item.name;
+      return name === item.name ? item : { ...item, name };
+    });
   return { ...data, items: [...keptItems, ...addedItems] };
 }
 
@@ -51,7 +60,8 @@ export function hasSourceStock(data: AppData, sourceId: string, needName?: strin
     data.items
       .filter((item) => item.sourceId === sourceId)
       .filter(
-        (item) => needName === undefined || getComparisonKey(item.name) === getComparisonKey(needName)
+        (item) =>
+          needName === undefined || getComparisonKey(item.name) === getComparisonKey(needName)
       )
       .map((item) => item.id)
   );

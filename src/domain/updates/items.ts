@@ -65,7 +65,11 @@ export const saveItem: Update<ItemDraft> = (data, draft, { createId }) => {
       ? createItem({ id: createId(), kitId: draft.kitId })
       : data.items.find(({ id }) => id === draft.itemId);
   if (!storedItem) return data;
-  if (storedItem.templateKey !== null) return patchItem(data, storedItem.id, draft.fields);
+  if (storedItem.templateKey !== null) {
+    // The name links a special need's item to its member, so only the member editor changes it.
+    const { name } = storedItem.templateKey === 'specialNeed' ? storedItem : draft.fields;
+    return patchItem(data, storedItem.id, { ...draft.fields, name });
+  }
 
   const parent = findParent(data, draft);
   const item: Item = {
