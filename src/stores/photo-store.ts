@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { RECORD_LIMITS } from '@/domain/limits';
 import { addPhoto, deletePhoto, renamePhoto } from '@/domain/updates/photos';
+import { isDiskFullError } from '@/services/files/is-disk-full-error';
 import {
   removeCachedCopies,
   removeOrphanedFiles,
@@ -16,7 +17,7 @@ import type { AppStore } from './app-store';
 import type { DiagnosticsStore } from './diagnostics-store';
 import type { StorageStore } from './storage-store';
 
-export type ImportFailure = 'permissionDenied' | 'noCamera' | 'saveFailed';
+export type ImportFailure = 'permissionDenied' | 'noCamera' | 'diskFull' | 'saveFailed';
 
 export type ImportResult =
   | { status: 'saved'; photoId: string }
@@ -91,9 +92,10 @@ export function createPhotoStore(dependencies: PhotoStoreDependencies): PhotoSto
       set({ isImporting: true });
       try {
         return await importTask();
-      } catch {
-        recordError('photo.importFailed');
-        return { status: 'saveFailed' };
+      } catch (error) {
+        const status = isDiskFullError(error) ? 'diskFull' : 'saveFailed';
+        recordError(`photo.${status}`);
+        return { status };
       } finally {
         await awaitCleanup(removeCachedCopies(files));
         set({ isImporting: false });
