@@ -1,0 +1,82 @@
+import type { AppData } from '@/domain/schema';
+import { getPhotoPath, getThumbnailPath } from '@/services/photos/photo-paths';
+import { createActions } from '@/stores/actions';
+import { createAppStore } from '@/stores/app-store';
+import { createBackupStore } from '@/stores/backup-store';
+import { createDiagnosticsStore } from '@/stores/diagnostics-store';
+import { createPhotoStore } from '@/stores/photo-store';
+import { createStorageStore } from '@/stores/storage-store';
+
+import { seedStorage } from '../dev/seed-storage';
+import { NOW, requireValue } from './builders';
+import { createTestServices, type TestServices } from './test-services';
+
+/** Starts the stores that own stored data over `services`, as a launch does. */
+export async function launchStores(services: TestServices = createTestServices()) {
+  services.setCurrentTime(NOW);
+  const appStore = createAppStore(services);
+  const diagnosticsStore = createDiagnosticsStore({ appStore, services });
+  const storageStore = createStorageStore({ appStore, diagnosticsStore, services });
+  const dependencies = { appStore, diagnosticsStore, storageStore, services };
+  const backupStore = createBackupStore(dependencies);
+  await storageStore.getState().load();
+  if (storageStore.getState().status === 'ready') {
+    await createPhotoStore(dependencies).getState().start();
+  }
+  return {
+    services,
+    actions: createActions(appStore),
+    getData: () => appStore.getState().storedData,
+    getApp: appStore.getState,
+    getBackup: backupStore.getState,
+    getDiagnostics: diagnosticsStore.getState,
+    getStorage: storageStore.getState,
+    backupStore,
+  };
+}
+
+export type LaunchedStores = Awaited<ReturnType<typeof launchStores>>;
+
+/** Launches on a phone that holds `data`, with different bytes in every photo file. */
+export async function launchWithData(data: AppData, photoSalt = '') {
+  const services = createTestServices();
+  await seedStorage(services, data);
+  for (const path of listPhotoPaths(data)) {
+    await services.files.privateDirectory.write(path, `${photoSalt}${path}`);
+  }
+  return launchStores(services);
+}
+
+function listPhotoPaths(data: AppData) {
+  return data.docPhotos.flatMap(({ id }) => [getPhotoPath(id), getThumbnailPath(id)]);
+}
+
+/** The content of each record's photo and thumbnail, in record order. */
+export function readPhotos({ services, getData }: LaunchedStores) {
+  const { privateDirectory } = services.files;
+  return Promise.all(listPhotoPaths(getData()).map((path) => privateDirectory.readBytes(path)));
+}
+
+/** Every stored key and file URI. */
+export function listStoredNames({ keyValueStorage, files }: TestServices) {
+  return [...keyValueStorage.values.keys(), ...files.contents.keys()];
+}
+
+export async function saveArchive({ services, getBackup }: LaunchedStores) {
+  await getBackup().saveBackup();
+  const { uri } = requireValue(services.shareSheet.sharedFiles.at(-1));
+  return requireValue(services.files.contents.get(uri));
+}
+
+/** Resolves the step that the check ends in. */
+export async function pickArchive({ services, getBackup }: LaunchedStores, bytes: Uint8Array) {
+  services.documentPicker.selectFile(bytes);
+  await getBackup().pickBackup();
+  return getBackup().step;
+}
+
+export async function loadArchive(stores: LaunchedStores, bytes: Uint8Array) {
+  await pickArchive(stores, bytes);
+  await stores.getBackup().importBackup();
+  return stores.getBackup().step;
+}
