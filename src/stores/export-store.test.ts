@@ -86,3 +86,12 @@ test('times out after 60 seconds and shares nothing when the render ends later',
   expect(getState()).toMatchObject({ status: 'idle', failure: 'timedOut' });
   expect(services.shareSheet.sharedFiles).toEqual([]);
 });
+
+test('opens no sheet for a cancelled export', async () => {
+  const { services, exportPdf, cancelExport, getState } = await createExportFixture();
+  const pendingExport = exportPdf('share');
+  cancelExport();
+  await pendingExport;
+  expect(services.shareSheet.sharedFiles).toEqual([]);
+  expect(getState()).toMatchObject({ status: 'idle', failure: null });
+});

@@ -15,7 +15,8 @@ export type ExportState = {
   failure: ExportFailure | null;
   /** Does nothing while another export runs, because Android rejects a second share sheet. */
   exportPdf: (destination: ExportDestination) => Promise<void>;
-  dismissFailure: () => void;
+  /** Returns to `idle`. A render that is still running then opens no sheet and reports nothing. */
+  cancelExport: () => void;
 };
 
 export type ExportStore = StoreApi<ExportState>;
@@ -36,9 +37,15 @@ export function createExportStore(dependencies: ExportStoreDependencies): Export
   }
 
   return createStore<ExportState>()((set, get) => {
-    async function runExport(destination: ExportDestination): Promise<ExportFailure | null> {
+    let cancellationCount = 0;
+
+    async function runExport(
+      destination: ExportDestination,
+      isCancelled: () => boolean
+    ): Promise<ExportFailure | null> {
       try {
         const file = await createPdfFile(appStore.getState().overview, services);
+        if (isCancelled()) return null;
         if (file === null) return 'timedOut';
         set({ status: 'opening' });
         await openSystemSheet(destination, file);
@@ -54,13 +61,19 @@ export function createExportStore(dependencies: ExportStoreDependencies): Export
 
       exportPdf: async (destination) => {
         if (get().status !== 'idle') return;
+        const initialCancellationCount = cancellationCount;
+        const isCancelled = (): boolean => cancellationCount !== initialCancellationCount;
         set({ status: 'rendering', failure: null });
-        const failure = await runExport(destination);
+        const failure = await runExport(destination, isCancelled);
+        if (isCancelled()) return;
         if (failure) diagnosticsStore.getState().record(`export.${failure}`);
         set({ status: 'idle', failure });
       },
 
-      dismissFailure: () => set({ failure: null }),
+      cancelExport: () => {
+        cancellationCount += 1;
+        set({ status: 'idle', failure: null });
+      },
     };
   });
 }

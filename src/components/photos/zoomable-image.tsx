@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -11,11 +11,7 @@ const UNMEASURED_SIZE: Size = { width: 1, height: 1 };
 
 type ZoomableImageProps = { uri: string; accessibilityLabel: string; onError: () => void };
 
-export function ZoomableImage({
-  uri,
-  accessibilityLabel,
-  onError,
-}: ZoomableImageProps): ReactElement {
+export function ZoomableImage({ uri, accessibilityLabel, onError }: ZoomableImageProps): ReactNode {
   const [imageSize, setImageSize] = useState(UNMEASURED_SIZE);
   const [viewport, setViewport] = useState(UNMEASURED_SIZE);
   const { gesture, animatedStyle } = useZoomGesture(fitImageSize(imageSize, viewport), viewport);

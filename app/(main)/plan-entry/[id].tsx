@@ -1,0 +1,1 @@
+export { PlanEntryScreen as default } from '@/components/plan/plan-entry-screen';
