@@ -4,6 +4,8 @@ import type { TemplateKey } from '@/domain/item-templates';
 import { findEntry, type KitEntry, type KitSummary } from '@/domain/kit-summary';
 import { createOverview, findKit, type Overview } from '@/domain/overview';
 import type { AppData } from '@/domain/schema';
+import { createShoppingList } from '@/domain/shopping-list';
+import { markLineBought } from '@/domain/updates/shopping';
 
 import { createDataEditor, type DataEditor } from '../dev/samples/data-editor';
 import { onboardHousehold } from '../dev/samples/family-sample';
@@ -58,4 +60,12 @@ export function createPremiumHousehold(): TestHousehold {
 /** The state after a backup is loaded on a phone that has not restored the purchase. */
 export function removePremium(data: AppData): AppData {
   return { ...data, settings: { ...data.settings, premium: false }, purchase: null };
+}
+
+/** Marks every line of the shopping list as bought. */
+export function buyEverything(household: TestHousehold): TestHousehold {
+  for (const line of createShoppingList(household.getOverview().kits)) {
+    household.runUpdate(markLineBought, line);
+  }
+  return household;
 }

@@ -4,7 +4,7 @@ import type { CalendarDate } from './calendar-date';
 import { getTemplate } from './item-templates';
 import type { KitEntry, KitSummary, StockReference } from './kit-summary';
 import type { Item } from './schema';
-import { isExpired, isHeld } from './stock';
+import { isUsable } from './stock';
 import { getComparisonKey } from './text';
 
 /** Distinct locations of `items`, most used first. */
@@ -34,7 +34,7 @@ export function groupStockByLocation(
   const locatedStock = summaries.flatMap(({ kit, entries }) =>
     entries.flatMap((entry) =>
       entry.stock
-        .filter((item) => item.location !== '' && isHeld(item) && !isExpired(item, today))
+        .filter((item) => item.location !== '' && isUsable(item, today))
         .map((item) => ({ item, entry, kit }))
     )
   );

@@ -2,20 +2,11 @@ import {
   createFreeHousehold,
   createPremiumHousehold,
   openHousehold,
-  type TestHousehold,
+  buyEverything,
 } from '../../test/builders';
 import { findKit, getNextAction } from './overview';
-import { createShoppingList } from './shopping-list';
-import { markLineBought } from './updates/shopping';
 
 const CHECK_DUE_DATE = '2027-07-11';
-
-function completeKits(household: TestHousehold) {
-  for (const line of createShoppingList(household.getOverview().kits)) {
-    household.runUpdate(markLineBought, line);
-  }
-  return household;
-}
 
 describe('getNextAction', () => {
   test('expired stock comes before expiring stock', () => {
@@ -40,11 +31,13 @@ describe('getNextAction', () => {
     [CHECK_DUE_DATE, 'checkDue'],
     ['2029-01-01', 'checkDue'],
   ])('complete kits created on 2027-01-10 are, on %s, %s', (today, expected) => {
-    expect(getNextAction(completeKits(createPremiumHousehold()).getOverview(today))).toBe(expected);
+    expect(getNextAction(buyEverything(createPremiumHousehold()).getOverview(today))).toBe(
+      expected
+    );
   });
 
   test('no check is due without premium', () => {
-    expect(getNextAction(completeKits(createFreeHousehold()).getOverview(CHECK_DUE_DATE))).toBe(
+    expect(getNextAction(buyEverything(createFreeHousehold()).getOverview(CHECK_DUE_DATE))).toBe(
       'allReady'
     );
   });

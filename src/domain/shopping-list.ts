@@ -5,8 +5,7 @@ import { calculateHoursWithAddedStock, GAUGE_SUPPLIES, type GaugeSupply } from '
 import { ITEM_CATEGORIES } from './enums';
 import type { KitEntry, KitSummary } from './kit-summary';
 import type { Item } from './schema';
-import { calculateStockAmount, countPacks } from './stock';
-import { getComparisonKey } from './text';
+import { calculateStockAmount, countPacks, getSupplyKey } from './stock';
 
 /** What one kit lacks of a supply. `packCount` is 1 for a tick item. */
 export type KitShare = { summary: KitSummary; entry: KitEntry; packCount: number };
@@ -22,11 +21,6 @@ export type ShoppingLine = {
 };
 
 type SupplyEntry = { key: string; summary: KitSummary; entry: KitEntry };
-
-function getSupplyKey({ templateKey, sourceId, name }: Item): string {
-  const isIdentifiedByName = templateKey === null || templateKey === 'specialNeed';
-  return `${templateKey}/${sourceId}/${isIdentifiedByName ? getComparisonKey(name) : ''}`;
-}
 
 // Custom items of one name in one kit get separate keys, so that a line has one share per kit.
 function listSupplyEntries(summary: KitSummary): SupplyEntry[] {

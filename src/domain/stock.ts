@@ -2,6 +2,7 @@ import { toAmount, type Amount } from './amount';
 import type { CalendarDate } from './calendar-date';
 import { getTemplate } from './item-templates';
 import type { Item } from './schema';
+import { getComparisonKey } from './text';
 
 /** Stock is good through its expiry date and expired from the next day. */
 export function isExpired(item: Pick<Item, 'expiry'>, today: CalendarDate): boolean {
@@ -24,4 +25,15 @@ export function isCounted(item: Item): boolean {
 
 export function isHeld(item: Item): boolean {
   return isCounted(item) ? item.heldCount > 0 : item.ticked;
+}
+
+/** True for stock that is held and has not expired. */
+export function isUsable(item: Item, today: CalendarDate): boolean {
+  return isHeld(item) && !isExpired(item, today);
+}
+
+/** Equal for the items that are the same supply in different kits. */
+export function getSupplyKey({ templateKey, sourceId, name }: Item): string {
+  const isIdentifiedByName = templateKey === null || templateKey === 'specialNeed';
+  return `${templateKey}/${sourceId}/${isIdentifiedByName ? getComparisonKey(name) : ''}`;
 }

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { createBottlePack, createPresetPack } from '../../../dev/samples/data-editor';
 import { appDataArbitrary, PROPERTY_OPTIONS } from '../../../test/arbitraries';
 import {
+  buyEverything,
   createFreeHousehold,
   createPremiumHousehold,
   openHousehold,
@@ -21,12 +22,6 @@ function getLine(household: TestHousehold, templateKey: string) {
 
 function buyLine(household: TestHousehold, templateKey: string) {
   household.runUpdate(markLineBought, getLine(household, templateKey));
-}
-
-function buyEverything(household: TestHousehold) {
-  for (const line of createShoppingList(household.getOverview().kits)) {
-    household.runUpdate(markLineBought, line);
-  }
 }
 
 function listStoredWater(household: TestHousehold) {

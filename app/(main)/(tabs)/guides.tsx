@@ -1,0 +1,1 @@
+export { GuidesTabScreen as default } from '@/components/guides/guide-list-screen';

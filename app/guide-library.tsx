@@ -1,0 +1,1 @@
+export { GuideLibraryScreen as default } from '@/components/guides/guide-list-screen';

@@ -1,0 +1,61 @@
+import type { ListSection } from '@/components/layout/screen-section-list';
+import type { ItemCategory } from '@/domain/enums';
+import { groupStockByLocation } from '@/domain/locations';
+import type { Overview } from '@/domain/overview';
+import { numberMembers } from '@/domain/people';
+import type { PlanEntry } from '@/domain/schema';
+import { getMemberName } from '@/i18n/household-labels';
+import { getEntryName } from '@/i18n/item-labels';
+import type { Localizer } from '@/i18n/localizer';
+
+export type EmergencyRecord = { key: string } & (
+  | { type: 'plan'; entry: PlanEntry }
+  | { type: 'healthNote'; title: string; description: string }
+  | { type: 'location'; title: string; description: string; category: ItemCategory }
+);
+
+const PLAN_SECTIONS = [
+  ['meeting', 'emergency.meetingPoints'],
+  ['contact', 'emergency.contacts'],
+  ['utility', 'emergency.shutoffs'],
+] as const;
+
+function listHealthNotes({ data }: Overview, localizer: Localizer): EmergencyRecord[] {
+  return numberMembers(data.members)
+    .filter(({ healthNote }) => healthNote !== '')
+    .map((member) => ({
+      key: member.id,
+      type: 'healthNote',
+      title: getMemberName(member, localizer),
+      description: member.healthNote,
+    }));
+}
+
+function listLocations({ kits, today }: Overview, localizer: Localizer): EmergencyRecord[] {
+  return groupStockByLocation(kits, today).map(({ location, stock }) => ({
+    key: `location/${location}`,
+    type: 'location',
+    title: location,
+    description: [...new Set(stock.map(({ entry }) => getEntryName(entry, localizer)))].join(', '),
+    category: stock[0]?.entry.item.category ?? 'other',
+  }));
+}
+
+/** The household's own information. The short sections come first, since locations can be many. */
+export function listEmergencySections(
+  overview: Overview,
+  localizer: Localizer
+): ListSection<EmergencyRecord>[] {
+  const { t } = localizer;
+  const planSections = PLAN_SECTIONS.map(([kind, titleKey]) => ({
+    title: t(titleKey),
+    records: overview.data.planEntries
+      .filter((entry) => entry.kind === kind)
+      .map((entry): EmergencyRecord => ({ key: entry.id, type: 'plan', entry })),
+  }));
+  return [
+    ...planSections,
+    { title: t('emergency.healthNotes'), records: listHealthNotes(overview, localizer) },
+    { title: t('emergency.locations'), records: listLocations(overview, localizer) },
+  ];
+}
