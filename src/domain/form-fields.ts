@@ -58,11 +58,21 @@ export function createDecimalField(min: number, max: number): NumberField {
     .pipe(z.number('notDecimal').min(min, 'tooSmall').max(max, 'tooLarge'));
 }
 
-export function toFieldError(issue: z.core.$ZodIssue): FieldError {
+function toFieldError(issue: z.core.$ZodIssue): FieldError {
   const code = FIELD_ERROR_CODES.find((errorCode) => errorCode === issue.message) ?? 'required';
   if (issue.code === 'too_small') return { code, limit: Number(issue.minimum) };
   if (issue.code === 'too_big') return { code, limit: Number(issue.maximum) };
   return { code, limit: 0 };
+}
+
+export function validateField<Output>(
+  schema: z.ZodType<Output, string>,
+  text: string
+): { output: Output } | { error: FieldError | undefined } {
+  const result = schema.safeParse(text);
+  return result.success
+    ? { output: result.data }
+    : { error: result.error.issues.map(toFieldError)[0] };
 }
 
 /** The first error of each field, by field name. */
@@ -70,7 +80,10 @@ export type FormErrors = Partial<Record<string, FieldError>>;
 
 export type FormResult<Output> = { output: Output } | { errors: FormErrors };
 
-export function validateForm<Output>(schema: z.ZodType<Output>, values: unknown): FormResult<Output> {
+export function validateForm<Output>(
+  schema: z.ZodType<Output>,
+  values: unknown
+): FormResult<Output> {
   const result = schema.safeParse(values);
   if (result.success) return { output: result.data };
   const errors: FormErrors = {};

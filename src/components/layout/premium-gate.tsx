@@ -1,0 +1,49 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListRow } from '@/components/ui/list-row';
+import { useLocalizer } from '@/hooks/use-localizer';
+import { useIsPremium } from '@/hooks/use-stores';
+import { openPaywall } from '@/lib/navigation';
+
+import { Screen } from './screen';
+
+type PremiumGateProps = {
+  title: string;
+  /** What the locked screen is for. */
+  description: string;
+  children: ReactNode;
+};
+
+/** Renders a premium screen, or its locked state, however the route was reached. */
+export function PremiumGate({ title, description, children }: PremiumGateProps): ReactNode {
+  const { t } = useLocalizer();
+  const isPremium = useIsPremium();
+  if (isPremium) return children;
+  return (
+    <Screen title={title}>
+      <EmptyState icon={Lock} title={t('common.premium')} message={description}>
+        <Button label={t('locked.unlock')} onPress={openPaywall} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** Takes the place of premium controls on a free screen. */
+export function LockedCard({ description }: { description: string }): ReactNode {
+  const { t } = useLocalizer();
+  return (
+    <ListCard>
+      <ListRow
+        icon={Lock}
+        iconTone="muted"
+        title={t('locked.unlock')}
+        description={description}
+        onPress={openPaywall}
+      />
+    </ListCard>
+  );
+}

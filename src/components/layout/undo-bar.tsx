@@ -1,0 +1,47 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
+
+import { Text } from '@/components/ui/text';
+import { useLocalizer } from '@/hooks/use-localizer';
+import { useAppState } from '@/hooks/use-stores';
+
+const UNDO_TIMEOUT_MS = 8000;
+
+/** Announces each Undo offer and withdraws it after a few seconds, across screen changes. */
+export function useUndoTimeout(): void {
+  const { t } = useLocalizer();
+  const undoOffer = useAppState((state) => state.undoOffer);
+  const dismissUndoOffer = useAppState((state) => state.dismissUndoOffer);
+  useEffect(() => {
+    if (!undoOffer) return undefined;
+    AccessibilityInfo.announceForAccessibility(
+      `${undoOffer.message}\n${t('common.undoAvailable')}`
+    );
+    const timeout = setTimeout(dismissUndoOffer, UNDO_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, [undoOffer, dismissUndoOffer, t]);
+}
+
+export function UndoBar(): ReactNode {
+  const { t } = useLocalizer();
+  const isFocused = useIsFocused();
+  const undoOffer = useAppState((state) => state.undoOffer);
+  const undo = useAppState((state) => state.undo);
+  if (!undoOffer || !isFocused) return null;
+  return (
+    <View className="bg-foreground absolute right-4 bottom-3 left-4 flex-row flex-wrap items-center justify-end rounded-xl pl-4">
+      <Text variant="secondary" tone="inverse" className="min-w-1/2 flex-1 py-3">
+        {undoOffer.message}
+      </Text>
+      <Pressable
+        role="button"
+        onPress={undo}
+        className="min-h-13 min-w-12 justify-center px-4 active:opacity-60">
+        <Text tone="inverse" weight="semibold">
+          {t('common.undo')}
+        </Text>
+      </Pressable>
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { getFontFamily, type FontWeight } from '@/constants/fonts';
+import type { FieldError } from '@/domain/form-fields';
+import { useLocalizer } from '@/hooks/use-localizer';
+import { mergeClasses } from '@/lib/class-names';
+
+import { IconButton } from './button';
+import { Field } from './field';
+import { Icon } from './icon';
+import { MAX_FONT_SCALE, Text } from './text';
+
+type InputProps = TextInputProps & { 'aria-label': string; weight?: FontWeight };
+
+/** A bare text input in the app's type. */
+export function Input({ weight = 'regular', className, ...props }: InputProps): ReactNode {
+  const { language } = useLocalizer();
+  return (
+    <TextInput
+      // A size without a line height: iOS misplaces single-line input text that has one.
+      className={mergeClasses('text-foreground min-h-12 text-[16px]', className)}
+      style={{ fontFamily: getFontFamily(language, weight) }}
+      placeholderTextColorClassName="accent-muted-foreground"
+      cursorColorClassName="accent-primary"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      returnKeyType={props.multiline ? 'default' : 'done'}
+      {...props}
+    />
+  );
+}
+
+export const INPUT_FRAME_CLASSES = 'border-border bg-card flex-row items-center rounded-lg border';
+
+type TextFieldProps = TextInputProps & {
+  label: string;
+  hint?: string;
+  error?: FieldError;
+  /** A unit shown inside the frame. */
+  suffix?: string;
+  /** A control beside the frame. */
+  trailing?: ReactNode;
+};
+
+export function TextField({
+  label,
+  hint,
+  error,
+  suffix,
+  trailing,
+  className,
+  ...props
+}: TextFieldProps): ReactNode {
+  return (
+    <Field label={label} hint={hint} error={error} className={className}>
+      <View className="flex-row items-center gap-2">
+        <View
+          className={mergeClasses(INPUT_FRAME_CLASSES, 'flex-1', error && 'border-destructive')}>
+          <Input
+            aria-label={label}
+            textAlignVertical={props.multiline ? 'top' : 'center'}
+            className={mergeClasses('min-w-0 flex-1 px-3', props.multiline && 'min-h-24 py-3')}
+            {...props}
+          />
+          {suffix ? (
+            <Text variant="secondary" className="pr-3">
+              {suffix}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+type SearchFieldProps = { label: string; value: string; onChangeText: (text: string) => void };
+
+export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
+  const { t } = useLocalizer();
+  return (
+    <View className={mergeClasses(INPUT_FRAME_CLASSES, 'pl-3')}>
+      <Icon icon={Search} tone="muted" />
+      <Input
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        className="min-w-0 flex-1 px-3"
+      />
+      {value !== '' && (
+        <IconButton
+          icon={X}
+          tone="muted"
+          accessibilityLabel={t('common.clearSearch')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}

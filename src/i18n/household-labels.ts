@@ -1,0 +1,37 @@
+import type { Coverage } from '@/domain/coverage';
+import { countPeople, type NumberedMember, type PersonCounts } from '@/domain/people';
+
+import type { Localizer } from './localizer';
+
+/** Joins independent labels for one line of secondary text. Empty labels are left out. */
+export function joinLabels(labels: readonly (string | null)[]): string {
+  return labels.filter(Boolean).join(' · ');
+}
+
+export function getMemberName(member: NumberedMember, { t }: Localizer): string {
+  return member.name || t(`people.numbered.${member.category}`, { number: member.ordinal });
+}
+
+/** "2 adults, 1 child, 1 pet" */
+export function describePeople(counts: PersonCounts, petCount: number, { t }: Localizer): string {
+  const countsByKey = [
+    ['people.adultCount', counts.adults],
+    ['people.childCount', counts.children],
+    ['people.babyCount', counts.babies],
+    ['people.petCount', petCount],
+  ] as const;
+  return countsByKey
+    .filter(([, count]) => count > 0)
+    .map(([key, count]) => t(key, { count }))
+    .join(', ');
+}
+
+/** "3 people · 1 pet · 3 days" */
+export function describeCoverage(coverage: Coverage, { t }: Localizer): string {
+  const petCount = coverage.pets.length;
+  return joinLabels([
+    t('people.personCount', { count: countPeople(coverage) }),
+    petCount > 0 ? t('people.petCount', { count: petCount }) : null,
+    t('units.days', { count: coverage.days }),
+  ]);
+}
