@@ -73,6 +73,7 @@ test.each([
   ['a wrong CRC', 'damaged', patchCentralHeader(16, 1)],
   ['a declared size that is too small', 'damaged', patchCentralHeader(24, 5)],
   ['an encrypted entry', 'repacked', patchCentralHeader(8, 1)],
+  ['a ZIP64 archive', 'repacked', storedArchive.slice().fill(0xff, -6, -2)],
   ['an oversized entry', 'tooLarge', patchCentralHeader(24, 20_000_001)],
   ['a newer format', 'newerVersion', zipWithManifest('{"formatVersion":2}')],
   [

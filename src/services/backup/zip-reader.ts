@@ -11,6 +11,7 @@ const LOCAL_HEADER = { signature: 'PK\x03\x04', size: 30 };
 const CENTRAL_HEADER = { signature: 'PK\x01\x02', size: 46 };
 const END_RECORD = { signature: 'PK\x05\x06', size: 22 };
 const MAX_COMMENT_SIZE = 0xffff;
+const ZIP64_PLACEHOLDER = 0xffffffff;
 const ENCRYPTED_FLAG = 1;
 const STORED_METHOD = 0;
 const DEFLATE_METHOD = 8;
@@ -87,6 +88,9 @@ export async function listZipEntries(file: ZipFile): Promise<ZipEntry[]> {
   const endRecord = await readEndRecord(file);
   const directorySize = endRecord.getUint32(12, true);
   const directoryOffset = endRecord.getUint32(16, true);
+  if (directoryOffset === ZIP64_PLACEHOLDER) {
+    throw new BackupRefusalError('repacked', 'the archive uses ZIP64');
+  }
   const directoryBytes = await readExactly(file, directoryOffset, directorySize);
   return parseCentralDirectory(directoryBytes, endRecord.getUint16(10, true));
 }

@@ -1,0 +1,1 @@
+export { SaveBackupScreen as default } from '@/components/backup/save-backup-screen';

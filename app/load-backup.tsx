@@ -1,0 +1,1 @@
+export { LoadBackupScreen as default } from '@/components/backup/load-backup-screen';

@@ -1,0 +1,1 @@
+export { StorageErrorScreen as default } from '@/components/storage/storage-error-screen';
