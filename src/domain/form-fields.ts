@@ -23,8 +23,23 @@ export type FieldError = { code: FieldErrorCode; limit: number };
 type TextField = z.ZodType<string, string>;
 type NumberField = z.ZodType<number, string>;
 
+function createTextField(normalize: (text: string) => string, maxLength: number): TextField {
+  return z
+    .string()
+    .overwrite(normalize)
+    .superRefine((text, context) => {
+      if (text.length <= maxLength) return;
+      context.addIssue({
+        code: 'too_big',
+        origin: 'string',
+        maximum: maxLength,
+        message: 'tooLong',
+      });
+    });
+}
+
 export function createLineField(maxLength: number): TextField {
-  return z.string().overwrite(normalizeLine).max(maxLength, 'tooLong');
+  return createTextField(normalizeLine, maxLength);
 }
 
 export function createRequiredLineField(maxLength: number): TextField {
@@ -41,7 +56,7 @@ export function createUniqueLineField(maxLength: number, takenNames: readonly st
 }
 
 export function createParagraphsField(maxLength: number): TextField {
-  return z.string().overwrite(normalizeParagraphs).max(maxLength, 'tooLong');
+  return createTextField(normalizeParagraphs, maxLength);
 }
 
 export function createIntegerField(min: number, max: number): NumberField {

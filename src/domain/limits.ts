@@ -11,7 +11,10 @@ export const RECORD_LIMITS = {
 
 export type RecordLimit = keyof typeof RECORD_LIMITS;
 
-/** Maximum text lengths, in characters. */
+/**
+ * Maximum text lengths in UTF-16 code units, as `String.length` counts them. zod's `max` counts
+ * code points, which would let the largest document exceed Android's 2 MB value limit.
+ */
 export const TEXT_LIMITS = {
   name: 60,
   location: 60,

@@ -29,7 +29,9 @@ import { isStorableText } from './text';
 export const SCHEMA_VERSION = 1;
 
 function createTextSchema(maxLength: number, minLength: number = 0): z.ZodString {
-  return z.string().min(minLength).max(maxLength).refine(isStorableText);
+  return z
+    .string()
+    .refine((text) => text.length >= minLength && text.length <= maxLength && isStorableText(text));
 }
 
 const idSchema = z.string().regex(/^[\w-]{1,36}$/);

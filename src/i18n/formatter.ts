@@ -35,6 +35,8 @@ export type Formatter = {
   kilograms: (grams: number) => string;
   hours: (hours: number) => string;
   percent: (percent: number) => string;
+  /** A unit on its own, such as "kg". */
+  symbol: (unit: 'litres' | 'gallons' | 'kcal' | 'grams' | 'kilograms' | 'hours') => string;
   /** Always with the year. */
   date: (date: CalendarDate) => string;
 };
@@ -103,6 +105,7 @@ export function createFormatter(t: TFunction, language: Language, unit: VolumeUn
       t('units.kilograms', { value: formatNumber(roundAmount(grams, 2, 'up')) }),
     hours: (hours) => t('units.hours', { value: formatNumber(hours) }),
     percent: (percent) => t('units.percent', { value: formatNumber(percent) }),
+    symbol: (unitKey) => t(`units.${unitKey}`, { value: '' }).trim(),
     // Month names come from the translations: a phone's own locale data may lack the language.
     date: (date) => {
       const localTime = toLocalTime(date);

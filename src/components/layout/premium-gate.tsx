@@ -11,18 +11,14 @@ import { openPaywall } from '@/lib/navigation';
 
 import { Screen } from './screen';
 
-type PremiumGateProps = {
+type LockedScreenProps = {
   title: string;
   /** What the locked screen is for. */
   description: string;
-  children: ReactNode;
 };
 
-/** Renders a premium screen, or its locked state, however the route was reached. */
-export function PremiumGate({ title, description, children }: PremiumGateProps): ReactNode {
+export function LockedScreen({ title, description }: LockedScreenProps): ReactNode {
   const { t } = useLocalizer();
-  const isPremium = useIsPremium();
-  if (isPremium) return children;
   return (
     <Screen title={title}>
       <EmptyState icon={Lock} title={t('common.premium')} message={description}>
@@ -30,6 +26,14 @@ export function PremiumGate({ title, description, children }: PremiumGateProps):
       </EmptyState>
     </Screen>
   );
+}
+
+/** Renders a premium screen, or its locked state, however the route was reached. */
+export function PremiumGate({
+  children,
+  ...text
+}: LockedScreenProps & { children: ReactNode }): ReactNode {
+  return useIsPremium() ? children : <LockedScreen {...text} />;
 }
 
 /** Takes the place of premium controls on a free screen. */

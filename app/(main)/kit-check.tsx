@@ -1,0 +1,1 @@
+export { KitCheckScreen as default } from '@/components/expiry/kit-check-screen';

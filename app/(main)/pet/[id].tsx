@@ -1,0 +1,1 @@
+export { PetScreen as default } from '@/components/household/pet-screen';

@@ -1,0 +1,1 @@
+export { HouseholdStepScreen as default } from '@/components/onboarding/household-step-screen';

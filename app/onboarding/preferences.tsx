@@ -1,0 +1,1 @@
+export { PreferencesStepScreen as default } from '@/components/onboarding/preferences-step-screen';

@@ -1,0 +1,43 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import type { ReactNode } from 'react';
+
+import { PremiumGate } from '@/components/layout/premium-gate';
+import { Screen } from '@/components/layout/screen';
+import { EmptyState } from '@/components/ui/empty-state';
+import { listStockExpiringBy } from '@/domain/expiry';
+import { useLocalizer } from '@/hooks/use-localizer';
+import { useOverview } from '@/hooks/use-stores';
+
+import { DatedStockList } from './dated-stock-list';
+
+const LAST_CALENDAR_DATE = '9999-12-31';
+
+export function ExpiryScreen(): ReactNode {
+  const { t } = useLocalizer();
+  const { kits, expiryReport } = useOverview();
+  const { expired, expiring } = expiryReport;
+  // All three lists are in date order, so the later stock is what follows the other two.
+  const later = listStockExpiringBy(kits, LAST_CALENDAR_DATE).slice(
+    expired.length + expiring.length
+  );
+  return (
+    <PremiumGate title={t('expiry.title')} description={t('locked.expiry')}>
+      <Screen title={t('expiry.title')} isScrollable={false}>
+        <DatedStockList
+          sections={[
+            { title: t('expiry.expired'), stock: expired },
+            { title: t('expiry.expiring'), stock: expiring },
+            { title: t('expiry.later'), stock: later },
+          ]}
+          emptyState={
+            <EmptyState
+              icon={CalendarClock}
+              title={t('expiry.emptyTitle')}
+              message={t('expiry.emptyMessage')}
+            />
+          }
+        />
+      </Screen>
+    </PremiumGate>
+  );
+}
