@@ -10,6 +10,7 @@ import type { Localizer } from '@/i18n/localizer';
 import { describeTarget, getTargetNote } from '@/i18n/target-labels';
 
 import { html, type Html } from './html';
+import { keepWithFirstRow } from './rows';
 
 export type RowContext = { coverage: Coverage; today: CalendarDate; localizer: Localizer };
 
@@ -84,7 +85,7 @@ export function renderEntryRows(entry: KitEntry, context: RowContext): Html[] {
   const name = getEntryName(entry, context.localizer);
 
   if (target === null) {
-    const held = item.heldCount > 0 ? format.number(item.heldCount) : null;
+    const held = item.ticked && item.heldCount > 0 ? format.number(item.heldCount) : null;
     const expiry = renderExpiry(item, context);
     return [renderItemRow({ tick, name, held, location: item.location, expiry }, item.note)];
   }
@@ -94,8 +95,9 @@ export function renderEntryRows(entry: KitEntry, context: RowContext): Html[] {
     target: html`<strong>${format.target(target)}</strong>`,
     held: html`<strong>${format.amount(entry.heldAmount, target.measure)}</strong>`,
   };
-  return [
-    renderItemRow(cells, describeFormula(target, context)),
-    ...entry.stock.filter(hasStockDetails).map((stock) => renderStockRow(stock, target, context)),
-  ];
+  const targetRow = renderItemRow(cells, describeFormula(target, context));
+  const stockRows = entry.stock
+    .filter(hasStockDetails)
+    .map((stock) => renderStockRow(stock, target, context));
+  return keepWithFirstRow(targetRow, stockRows);
 }

@@ -39,9 +39,10 @@ function renderKitTitle(summary: KitSummary, localizer: Localizer): Html {
     ${renderCarryFirst(summary, localizer)}`;
 }
 
-function renderColumnTitles(title: string, { t }: Localizer): Html {
+/** Repeats `kitName`, so that a loose page still says which kit it lists. */
+function renderColumnTitles(title: string, kitName: string, { t }: Localizer): Html {
   const cells = {
-    name: html`<h3>${title}</h3>`,
+    name: html`<h3>${title} <span class="kit-name">· ${kitName}</span></h3>`,
     target: t('target.target'),
     held: t('pdf.held'),
     location: t('item.location'),
@@ -65,7 +66,7 @@ export function renderKitSection(
     { title: t('kits.hiddenItems', { number: hiddenEntries.length }), entries: hiddenEntries },
   ];
   const rowGroups = entryGroups.map((group): RowGroup => ({
-    heading: renderColumnTitles(group.title, localizer),
+    heading: renderColumnTitles(group.title, t(`kits.names.${summary.kit.type}`), localizer),
     rows: group.entries.flatMap((entry) => renderEntryRows(entry, { coverage, today, localizer })),
   }));
   return renderTitledGroups(renderKitTitle(summary, localizer), rowGroups);

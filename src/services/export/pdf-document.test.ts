@@ -49,7 +49,7 @@ test('marks expired stock and does not count it as held', () => {
 test('lists a hidden item apart, after the visible items of its kit', () => {
   const household = createPremiumHousehold();
   household.editItem('home', 'torch', { hidden: true });
-  expect(renderText(household)).toMatch(/Hidden items \(1\) [\w ]+ Torch Go bag/);
+  expect(renderText(household)).toMatch(/Hidden items \(1\) · Home kit [\w ]+ Torch Go bag/);
 });
 
 test('says what to take first in the go bag only', () => {
@@ -70,4 +70,11 @@ test('keeps the line breaks of user text', () => {
   const household = createPremiumHousehold();
   addMeetingPoint(household, { detail: 'Wait an hour.\nThen go on.' });
   expect(renderMarkup(household)).toContain('Wait an hour.<br>Then go on.');
+});
+
+test('shows the count of a tick item only once it is ticked', () => {
+  const household = createPremiumHousehold();
+  household.addItem('home', { name: 'Rope', heldCount: 2, location: 'Shed', ticked: false });
+  household.addItem('home', { name: 'Tarp', heldCount: 3, location: 'Loft', ticked: true });
+  expect(renderText(household)).toContain('Rope Shed Tarp 3 Loft');
 });

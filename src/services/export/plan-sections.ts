@@ -6,7 +6,7 @@ import { getPhotoTitle } from '@/i18n/plan-labels';
 import { html, type Html } from './html';
 import { createPlanRow, renderLabelledRow, renderTitledGroups } from './rows';
 
-const PHOTOS_PER_ROW = 2;
+const PHOTOS_PER_ROW = 3;
 
 /** `base64` is null when the thumbnail file is missing. */
 export type Thumbnail = { photo: DocPhoto; base64: string | null };

@@ -4,6 +4,7 @@ import { PAGE_MARGIN } from './pdf-printer';
 // rows across pages.
 export const PRINT_STYLES = `
 @page { size: A4; margin: ${PAGE_MARGIN}pt; }
+@page { @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; } }
 * { box-sizing: border-box; margin: 0; }
 body {
   color: #000;
@@ -31,19 +32,20 @@ h3 { font-size: 11pt; margin-top: 12pt; padding-bottom: 3pt; border-bottom: 1.2p
 .column-titles { margin-top: 10pt; padding-bottom: 3pt; border-bottom: 1.2pt solid; font-size: 8pt; }
 .column-titles .cells { align-items: flex-end; }
 .column-titles h3 { margin: 0 0 0 -19pt; padding: 0; border: 0; }
+.kit-name { font-size: 8pt; font-weight: normal; display: inline-block; }
 .stock-name { padding-left: 8pt; }
 .item-note { margin-left: 19pt; }
 .tick svg { display: block; margin-top: 1pt; fill: none; stroke: #000; }
 
 .summary { font-size: 11.5pt; }
 .summary h3 { font-size: 13pt; margin-top: 14pt; }
-.summary .secondary { font-size: 10pt; }
+.summary .secondary, .summary .detail { font-size: 10pt; }
 .footnote { margin-top: 10pt; }
 .masthead { display: flex; gap: 16pt; align-items: center; justify-content: space-between; }
-.emergency { flex: none; max-width: 45%; padding: 8pt 16pt; border: 2.5pt solid; border-radius: 6pt; text-align: center; }
+.emergency { flex: none; width: 140pt; padding: 8pt; border: 2.5pt solid; border-radius: 6pt; text-align: center; }
 .emergency-number { font-size: 38pt; font-weight: bold; line-height: 1.05; }
 
 .photos { display: flex; gap: 12pt; padding-top: 10pt; }
-.photos figure { width: calc(50% - 6pt); }
+.photos figure { width: calc((100% - 24pt) / 3); }
 .photos img { display: block; max-width: 100%; max-height: 190pt; margin-top: 3pt; border: 0.5pt solid #999; }
 `;

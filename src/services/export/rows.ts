@@ -16,26 +16,22 @@ export function renderLabelledRow({ label, value, detail }: LabelledRow): Html {
     <strong>${label}</strong>
     <div class="wide">
       <p>${value}</p>
-      <p class="secondary">${detail}</p>
+      <p class="detail">${detail}</p>
     </div>
   </div>`;
 }
 
 export type RowGroup = { heading: Html | null; rows: readonly Html[] };
 
-/**
- * A section of the groups that have rows. Each heading shares a block with its first row, and
- * `title` with the first of all, because WebKit ignores `break-after: avoid`.
- */
+/** Puts `heading` in one block with the first row, because WebKit ignores `break-after: avoid`. */
+export function keepWithFirstRow(heading: Html | null, rows: readonly Html[]): Html[] {
+  return [html`<div class="block">${heading}${rows.slice(0, 1)}</div>`, ...rows.slice(1)];
+}
+
+/** A section of the groups that have rows. */
 export function renderTitledGroups(title: Html, groups: readonly RowGroup[]): Html {
   const blocks = groups
     .filter(({ rows }) => rows.length > 0)
-    .flatMap(({ heading, rows }) => [
-      html`<div class="block">${heading}${rows.slice(0, 1)}</div>`,
-      ...rows.slice(1),
-    ]);
-  return html`<section>
-    <div class="block">${title}${blocks.slice(0, 1)}</div>
-    ${blocks.slice(1)}
-  </section>`;
+    .flatMap(({ heading, rows }) => keepWithFirstRow(heading, rows));
+  return html`<section>${keepWithFirstRow(title, blocks)}</section>`;
 }
