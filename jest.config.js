@@ -48,7 +48,7 @@ function createPlatformProject(platform) {
 
 module.exports = {
   // The first test of a route file also transforms the routes when the cache is cold.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     {
       ...sharedOptions,

@@ -1,4 +1,4 @@
-import { act, cleanup } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 
@@ -61,7 +61,7 @@ export async function renderApp({
     /** Lets pending saves run, unmounts the app, and starts it again over the same fakes. */
     relaunch: async (relaunchUrl = '/') => {
       await flushAsyncWork();
-      cleanup();
+      screen.unmount();
       jest.clearAllTimers();
       await launchApp(services, relaunchUrl);
     },
