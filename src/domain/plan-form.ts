@@ -61,5 +61,3 @@ export function createPlanFormValues(kind: PlanEntryKind, entry?: PlanEntry): Pl
     detail: entry?.detail ?? '',
   };
 }
-
-export const photoTitleSchema = z.object({ title: createRequiredLineField(TEXT_LIMITS.name) });

@@ -27,7 +27,7 @@ export function PhotoTile({ photo }: { photo: DocPhoto }): ReactNode {
       role="button"
       onPress={() => router.navigate(`/photo/${photo.id}`)}
       className={mergeClasses('px-1 active:opacity-70', isLargeText ? 'w-full' : 'w-1/3')}>
-      <View className="border-border bg-muted mb-1 aspect-3/2 items-center justify-center overflow-hidden rounded-lg border">
+      <View className="mb-1 aspect-3/2 items-center justify-center overflow-hidden rounded-lg border border-border bg-muted">
         {isMissing ? (
           <Icon icon={ImageOff} tone="muted" size={24} />
         ) : (
