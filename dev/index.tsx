@@ -10,11 +10,15 @@ import { FONT_SOURCES } from './font-sources';
 // Each side is required on demand, because evaluating the other side's modules throws.
 async function createServices(): Promise<Services> {
   if (Platform.OS === 'web') {
-    const preview: typeof import('./browser/start-preview') = require('./browser/start-preview');
-    return preview.startPreview();
+    const {
+      startPreview,
+    }: typeof import('./browser/start-preview') = require('./browser/start-preview');
+    return startPreview();
   }
-  const phone: typeof import('./dev-phone-services') = require('./dev-phone-services');
-  return phone.createDevPhoneServices();
+  const {
+    createDevPhoneServices,
+  }: typeof import('./dev-phone-services') = require('./dev-phone-services');
+  return createDevPhoneServices();
 }
 
 const LoadedApp = lazy(async () => {
