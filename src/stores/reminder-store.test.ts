@@ -2,6 +2,7 @@ import { addCalendarDays, toLocalTime } from '@/domain/calendar-date';
 import type { AppData } from '@/domain/schema';
 import { saveTreatment } from '@/domain/updates/household';
 import { saveMember } from '@/domain/updates/members';
+import { getI18n } from '@/i18n/localizer';
 
 import {
   createFreeHousehold,
@@ -163,6 +164,16 @@ describe('text', () => {
       title: 'Time to replace: Torch',
       body: 'Home kit: the expiry date is 15 April 2027.',
     });
+  });
+
+  test('follows a change of language, as does the channel', async () => {
+    const reminders = { title: 'Erinnerungen', expiryTitle: 'Ersetzen' };
+    getI18n('de').addResourceBundle('de', 'translation', { reminders });
+    const { actions, system, getTorchReminder } = await launchApp(createDatedData());
+    actions.changeSettings({ language: 'de' });
+    await jest.runAllTimersAsync();
+    expect(getTorchReminder()?.title).toBe('Ersetzen');
+    expect(system.channelName).toBe('Erinnerungen');
   });
 
   test('names no treatment, special need or other medication', async () => {

@@ -15,7 +15,7 @@ export function useReminderNavigation(): void {
       notifications.subscribeToTaps((reminderId) => {
         const itemId = getReminderItemId(reminderId);
         if (itemId === null) router.navigate('/kit-check');
-        // `navigate` would give an open editor this id, and with it another item's unsaved edits.
+        // `navigate` would reuse an open editor and discard its unsaved edits.
         else if (findStock(appStore.getState().overview.kits, itemId))
           router.push(`/item/${itemId}`);
       }),
