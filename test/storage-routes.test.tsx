@@ -78,9 +78,11 @@ describe('storage problems', () => {
   test('a failed erase says so, and a retry finishes it', async () => {
     const { services } = await renderApp({ data: familyData, url: '/settings' });
     await pressButton('Erase all data');
-    services.faults.failAt(1);
+    const removeItem = jest.spyOn(services.keyValueStorage, 'removeItem');
+    removeItem.mockRejectedValue(new Error('EIO'));
     await pressButton('Erase everything');
     expect(screen.getByText(/Not everything could be erased/)).toBeOnTheScreen();
+    removeItem.mockRestore();
     await pressButton('Try again');
     expect(services.keyValueStorage.values.has(APP_DATA_KEY)).toBe(false);
   });

@@ -190,6 +190,19 @@ describe('loading', () => {
     expect(stores.getApp().undoOffer).toBeNull();
   });
 
+  test('an unfinished erase does not remove the loaded photos', async () => {
+    const stores = await launchWithData(premiumData);
+    const expectedPhotos = await readPhotos(stores);
+    const archive = await saveArchive(stores);
+    const removeItem = jest.spyOn(stores.services.keyValueStorage, 'removeItem');
+    removeItem.mockRejectedValue(new Error('EIO'));
+    await stores.getStorage().eraseAll();
+    await stores.getStorage().flush();
+    removeItem.mockRestore();
+    await loadArchive(stores, archive);
+    expect(await readPhotos(stores)).toEqual(expectedPhotos);
+  });
+
   test('removes the replaced photos', async () => {
     const stores = await launchWithData(premiumData);
     await loadArchive(stores, await createArchive(createSample('empty', NOW)));

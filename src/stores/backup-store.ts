@@ -85,6 +85,9 @@ export function createBackupStore(dependencies: BackupStoreDependencies): Backup
   }
 
   async function checkPickedFile(reportProgress: ReportProgress): Promise<BackupStep | null> {
+    // An unfinished erase would later remove the picked file and the extracted photos.
+    await storageStore.getState().flush();
+    if (storageStore.getState().hasEraseFailed) throw new Error('hasEraseFailed is still true');
     const uri = await documentPicker.pickFile();
     if (uri === null) return null;
     const archive = await readArchive(files, uri, reportProgress);

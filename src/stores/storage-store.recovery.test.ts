@@ -72,7 +72,7 @@ test('loads the backup copy when only the primary copy has an I/O error', async 
 test('a recovery repairs the primary copy', async () => {
   const services = await seedCopies({ primary: truncatedText, backup: validText });
   await launchStores(services);
-  expect(services.keyValueStorage.values.get(APP_DATA_KEY)).toEqual(expect.any(String));
+  expect(JSON.parse(services.keyValueStorage.values.get(APP_DATA_KEY) ?? '')).toEqual(data);
   expect((await launchStores(services)).getStorage().notice).toBeNull();
 });
 

@@ -162,8 +162,11 @@ describe('eraseAll', () => {
 
   test('data entered after a failed erase survives the next launch', async () => {
     const { services, actions, getStorage, getData } = await launchWithData(data);
-    services.faults.failAt(1);
+    const removeItem = jest.spyOn(services.keyValueStorage, 'removeItem');
+    removeItem.mockRejectedValue(new Error('EIO'));
     expect(await getStorage().eraseAll()).toBe(false);
+    await getStorage().flush();
+    removeItem.mockRestore();
     actions.completeOnboarding();
     await getStorage().flush();
     expect((await launchStores(services)).getData()).toEqual(getData());
