@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Screen } from '@/components/layout/screen';
 import { Banner } from '@/components/ui/banner';
-import { IconButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
@@ -29,6 +29,7 @@ export function PhotoViewer({ photo }: { photo: DocPhoto }): ReactNode {
   const [mode, setMode] = useState<ViewerMode>('viewing');
   const [isMissing, setIsMissing] = useState(false);
   const title = getPhotoTitle(photo, localizer);
+  const askToDelete = (): void => setMode('confirmingDelete');
   const closeSheet = (): void => setMode('viewing');
 
   async function deletePhoto(): Promise<void> {
@@ -49,7 +50,7 @@ export function PhotoViewer({ photo }: { photo: DocPhoto }): ReactNode {
         icon={Trash2}
         tone="destructive"
         accessibilityLabel={t('common.delete')}
-        onPress={() => setMode('confirmingDelete')}
+        onPress={askToDelete}
       />
     </>
   );
@@ -70,8 +71,14 @@ export function PhotoViewer({ photo }: { photo: DocPhoto }): ReactNode {
           icon={ImageOff}
           tone="warning"
           title={t('photos.missingTitle')}
-          message={t('photos.missingMessage')}
-        />
+          message={t('photos.missingMessage')}>
+          <Button
+            variant="destructiveOutline"
+            icon={Trash2}
+            label={t('common.delete')}
+            onPress={askToDelete}
+          />
+        </EmptyState>
       ) : (
         <>
           <ZoomableImage

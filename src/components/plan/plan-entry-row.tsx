@@ -58,7 +58,7 @@ export function PlanEntryRow({ entry, onPress }: PlanEntryRowProps): ReactNode {
             tone="primary"
             accessibilityLabel={t('plan.call', { name: label })}
             onPress={() => void dialNumber()}
-            className="bg-primary-subtle my-2 ml-3"
+            className="my-2 ml-3 bg-primary-subtle"
           />
         )}
       </View>
