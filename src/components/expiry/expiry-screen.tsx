@@ -16,25 +16,28 @@ export function ExpiryScreen(): ReactNode {
   const { t } = useLocalizer();
   const { kits, expiryReport } = useOverview();
   const { expired, expiring } = expiryReport;
+  const datedStock = listStockExpiringBy(kits, LAST_CALENDAR_DATE);
   // All three lists are in date order, so the later stock is what follows the other two.
-  const later = listStockExpiringBy(kits, LAST_CALENDAR_DATE).slice(
-    expired.length + expiring.length
-  );
+  const later = datedStock.slice(expired.length + expiring.length);
   return (
     <PremiumGate title={t('expiry.title')} description={t('locked.expiry')}>
       <Screen title={t('expiry.title')} isScrollable={false}>
         <DatedStockList
           sections={[
-            { title: t('expiry.expired'), stock: expired },
-            { title: t('expiry.expiring'), stock: expiring },
-            { title: t('expiry.later'), stock: later },
+            { title: t('expiry.expired'), records: expired },
+            { title: t('expiry.expiring'), records: expiring },
+            { title: t('expiry.later'), records: later },
           ]}
-          emptyState={
-            <EmptyState
-              icon={CalendarClock}
-              title={t('expiry.emptyTitle')}
-              message={t('expiry.emptyMessage')}
-            />
+          header={
+            <>
+              {datedStock.length === 0 && (
+                <EmptyState
+                  icon={CalendarClock}
+                  title={t('expiry.emptyTitle')}
+                  message={t('expiry.emptyMessage')}
+                />
+              )}
+            </>
           }
         />
       </Screen>

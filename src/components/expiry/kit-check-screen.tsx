@@ -26,6 +26,7 @@ function KitCheck(): ReactNode {
   const { markKitsChecked } = useActions();
   const { lastCheckAt } = data.settings;
   const nextCheckDate = addCalendarDays(today, KIT_CHECK_INTERVAL_DAYS);
+  const expiringStock = listStockExpiringBy(kits, nextCheckDate);
 
   function finishCheck(): void {
     markKitsChecked();
@@ -33,7 +34,7 @@ function KitCheck(): ReactNode {
   }
 
   const header = (
-    <View className="gap-3 pb-3">
+    <View className="gap-3">
       <View>
         <Text tone="muted">{t('kitCheck.introduction')}</Text>
         {lastCheckAt !== null && (
@@ -45,35 +46,37 @@ function KitCheck(): ReactNode {
       </Section>
     </View>
   );
-  const nothingExpires = (
-    <Section title={t('kitCheck.expiring')}>
-      <ListCard className="mb-3">
-        <ListRow
-          icon={CircleCheck}
-          title={t('kitCheck.nothingExpires', { date: format.date(nextCheckDate) })}
-        />
-      </ListCard>
-    </Section>
-  );
-  const missing = (
-    <Section title={t('kitCheck.missing')}>
-      <ListCard>
-        {missingCount === 0 ? (
-          <ListRow icon={CircleCheck} title={t('kits.completeTitle')} />
-        ) : (
-          <ListRow
-            icon={ShoppingBasket}
-            iconTone="warning"
-            title={t('home.missing', { count: missingCount })}
-            description={t('home.openShopping')}
-            onPress={() => router.navigate('/shopping')}
-          />
-        )}
-      </ListCard>
+  const footer = (
+    <View className="gap-3 pt-3">
+      {expiringStock.length === 0 && (
+        <Section title={t('kitCheck.expiring')}>
+          <ListCard>
+            <ListRow
+              icon={CircleCheck}
+              title={t('kitCheck.nothingExpires', { date: format.date(nextCheckDate) })}
+            />
+          </ListCard>
+        </Section>
+      )}
+      <Section title={t('kitCheck.missing')}>
+        <ListCard>
+          {missingCount === 0 ? (
+            <ListRow icon={CircleCheck} title={t('kits.completeTitle')} />
+          ) : (
+            <ListRow
+              icon={ShoppingBasket}
+              iconTone="warning"
+              title={t('home.missing', { count: missingCount })}
+              description={t('home.openShopping')}
+              onPress={() => router.navigate('/shopping')}
+            />
+          )}
+        </ListCard>
+      </Section>
       <Text variant="secondary">
         {t('kitCheck.nextCheck', { date: format.date(nextCheckDate) })}
       </Text>
-    </Section>
+    </View>
   );
 
   return (
@@ -82,12 +85,9 @@ function KitCheck(): ReactNode {
       isScrollable={false}
       footer={<Button label={t('kitCheck.markChecked')} onPress={finishCheck} />}>
       <DatedStockList
-        sections={[
-          { title: t('kitCheck.expiring'), stock: listStockExpiringBy(kits, nextCheckDate) },
-        ]}
+        sections={[{ title: t('kitCheck.expiring'), records: expiringStock }]}
         header={header}
-        emptyState={nothingExpires}
-        footer={missing}
+        footer={footer}
       />
     </Screen>
   );

@@ -41,7 +41,7 @@ export function ScreenHeader({
   if (kind === 'tab' || kind === 'root') {
     if (!title) return null;
     return (
-      <View className="min-h-16 flex-row flex-wrap items-center justify-between gap-x-2 px-4 py-2">
+      <View className="min-h-16 flex-row flex-wrap content-center items-center justify-between gap-x-2 px-4 py-2">
         {heading}
         {headerAction}
       </View>

@@ -28,7 +28,7 @@ export function Checkbox({ accessibilityLabel, isChecked, onChange }: CheckboxPr
       className="-ml-2.5 min-h-12 w-12 items-center justify-center self-stretch active:opacity-60">
       <View
         className={mergeClasses(
-          'size-6.5 items-center justify-center rounded-lg border-2',
+          'size-6.5 items-center justify-center rounded-md border-2',
           isChecked ? 'border-primary bg-primary' : 'border-muted-foreground'
         )}>
         {isChecked && <Icon icon={Check} tone="inverse" size={16} />}
