@@ -1,16 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { SLOW_BILLING_DELAY_MS, type BillingMode } from '../../dev/fakes/fake-billing';
 import { createFreeHousehold, createPremiumHousehold, removePremium } from '../builders';
+import { enterText, pressButton } from '../interactions';
 import { flushAsyncWork, renderApp } from '../render-app';
 import { createTestServices } from '../test-services';
 
 const UNAVAILABLE_MESSAGE = 'Store unavailable, try again later';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushAsyncWork();
-}
 
 async function openPaywall(mode: BillingMode, services = createTestServices()) {
   services.billing.setMode(mode);
@@ -30,13 +26,9 @@ test('check 7: 30 days gives 270 L, and 31 is rejected', async () => {
     data: createPremiumHousehold().getData(),
     url: '/household',
   });
-  const enterDuration = (text: string) => {
-    fireEvent.changeText(screen.getByLabelText('Days to prepare for'), text);
-    fireEvent(screen.getByLabelText('Days to prepare for'), 'blur');
-  };
-  enterDuration('30');
+  enterText('Days to prepare for', '30');
   expect(screen.getByText('270 L')).toBeOnTheScreen();
-  enterDuration('31');
+  enterText('Days to prepare for', '31');
   expect(screen.getByText('Enter 30 or less.')).toBeOnTheScreen();
   expect((await readStoredData())?.household.durationDays).toBe(30);
 });

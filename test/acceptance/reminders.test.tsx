@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createFreeHousehold, createPremiumHousehold, NOW } from '../builders';
+import { pressButton, pressControl } from '../interactions';
 import { flushAsyncWork, renderApp } from '../render-app';
 import { createTestServices } from '../test-services';
 
@@ -10,11 +11,6 @@ const DENIED_MESSAGE = 'Notifications are off for Tideover';
 const household = createPremiumHousehold();
 const item = household.addItem('home', { name: 'Flares', expiry: '2027-12-01' });
 const reminderId = `expiry-${item.id}`;
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushAsyncWork();
-}
 
 async function openApp(url: string, services = createTestServices()) {
   const app = await renderApp({ data: household.getData(), services, url, now: NOW });
@@ -78,8 +74,7 @@ describe('Settings', () => {
   test('the toggle cancels the reminders and schedules them again', async () => {
     const { system } = await openApp('/settings', createPermittedServices());
     for (const expectedCount of [0, 2]) {
-      fireEvent.press(screen.getByRole('switch', { name: /Remind me/ }));
-      await flushAsyncWork();
+      await pressControl('switch', /Remind me/);
       expect(system.scheduled.size).toBe(expectedCount);
     }
   });

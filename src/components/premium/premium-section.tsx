@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useIsPremium, useStores } from '@/hooks/use-stores';
 import { openPaywall } from '@/lib/navigation';
@@ -14,18 +15,20 @@ export function PremiumSection(): ReactNode {
   const isPremium = useIsPremium();
   const isPending = useStore(useStores().purchaseStore, (state) => state.notice === 'pending');
   return (
-    <ListCard>
-      {isPremium ? (
-        <ListRow icon={BadgeCheck} title={t('premiumSettings.active')} isTitleStrong />
-      ) : (
-        <ListRow
-          icon={LockOpen}
-          title={t('premiumSettings.unlock')}
-          description={t(isPending ? 'paywall.pending' : 'paywall.subtitle')}
-          isTitleStrong
-          onPress={openPaywall}
-        />
-      )}
-    </ListCard>
+    <Section title={t('common.premium')}>
+      <ListCard>
+        {isPremium ? (
+          <ListRow icon={BadgeCheck} title={t('premiumSettings.active')} isTitleStrong />
+        ) : (
+          <ListRow
+            icon={LockOpen}
+            title={t('premiumSettings.unlock')}
+            description={t(isPending ? 'paywall.pending' : 'paywall.subtitle')}
+            isTitleStrong
+            onPress={openPaywall}
+          />
+        )}
+      </ListCard>
+    </Section>
   );
 }

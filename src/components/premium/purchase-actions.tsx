@@ -25,7 +25,7 @@ export function PurchaseActions(): ReactNode {
 
   return (
     <View className="gap-2">
-      {operation === null && <PurchaseStatus status={notice ?? price.status} />}
+      <PurchaseStatus status={operation === null ? (notice ?? price.status) : 'loading'} />
       <Button
         label={
           price.status === 'ready'

@@ -33,7 +33,7 @@ function ReminderSettings(): ReactNode {
           icon={CalendarCheck}
           title={t('kitCheck.title')}
           description={
-            dueDate ? t('kitCheck.nextCheck', { date: format.date(dueDate) }) : undefined
+            dueDate ? t('reminders.checkDue', { date: format.date(dueDate) }) : undefined
           }
           onPress={() => router.navigate('/kit-check')}
         />
