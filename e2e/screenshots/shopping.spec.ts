@@ -10,7 +10,7 @@ test('shopping list and its sheets', async ({ page, openPreview, captureScreensh
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('checkbox', { name: 'Drinking water' }).click();
   await captureScreenshots('shopping-undo');
-  await page.getByRole('button', { name: /^Empty water canister/ }).click();
+  await page.getByRole('button', { name: /^Charged power bank/ }).click();
   await captureScreenshots('shopping-kits');
 });
 

@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBottlePack } from '../../dev/samples/data-editor';
 import { buyEverything, createFreeHousehold, NOW, openHousehold, requireValue } from '../builders';
-import { flushAsyncWork, renderApp } from '../render-app';
+import { pressButton, pressControl } from '../interactions';
+import { renderApp } from '../render-app';
 
 async function renderShoppingList(url = '/shopping') {
   const household = createFreeHousehold();
@@ -15,15 +16,10 @@ async function renderShoppingList(url = '/shopping') {
   return { ...app, household, readHeldWater };
 }
 
-async function pressControl(role: 'button' | 'checkbox' | 'switch', name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushAsyncWork();
-}
-
 test('the missing count on Home opens a list with the same count', async () => {
   const { household, getPathname } = await renderShoppingList('/');
   const title = `${household.getOverview().missingCount} items missing`;
-  await pressControl('button', new RegExp(title));
+  await pressButton(new RegExp(title));
   expect(getPathname()).toBe('/shopping');
   expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();
 });
@@ -44,23 +40,23 @@ test('one tap records the line in each kit and removes it', async () => {
 test('Undo reverts the purchase', async () => {
   const { readHeldWater } = await renderShoppingList();
   await pressControl('checkbox', 'Mark as bought: Drinking water');
-  await pressControl('button', 'Undo');
+  await pressButton('Undo');
   expect(await readHeldWater()).toEqual([10_000, 0]);
 });
 
 test('a typed amount is recorded for each kit', async () => {
   const { readHeldWater } = await renderShoppingList();
-  await pressControl('button', /^Drinking water/);
+  await pressButton(/^Drinking water/);
   fireEvent.changeText(screen.getByLabelText('Home kit'), '6');
   fireEvent.changeText(screen.getByLabelText('Go bag'), '0');
   expect(screen.getByText('Takes your water from 26 h to 50 h.')).toBeOnTheScreen();
-  await pressControl('button', 'Mark as bought');
+  await pressButton('Mark as bought');
   expect(await readHeldWater()).toEqual([19_000, 0]);
 });
 
 test('an invalid amount shows its error and cannot be recorded', async () => {
   await renderShoppingList();
-  await pressControl('button', /^Drinking water/);
+  await pressButton(/^Drinking water/);
   fireEvent.changeText(screen.getByLabelText('Home kit'), '1.5');
   expect(screen.getByText('Enter a whole number, such as 6.')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Mark as bought' })).toBeDisabled();
@@ -68,9 +64,9 @@ test('an invalid amount shows its error and cannot be recorded', async () => {
 
 test('a tick item can be bought for one kit only', async () => {
   await renderShoppingList();
-  await pressControl('button', /^Torch/);
+  await pressButton(/^Torch/);
   await pressControl('switch', 'Home kit');
-  await pressControl('button', 'Mark as bought');
+  await pressButton('Mark as bought');
   expect(screen.getByRole('button', { name: /^Torch/ })).toHaveTextContent(
     /^Torch\s*1\s*Home kit$/
   );
@@ -78,7 +74,7 @@ test('a tick item can be bought for one kit only', async () => {
 
 test('the list is shared as plain text', async () => {
   const { services } = await renderShoppingList();
-  await pressControl('button', 'Share');
+  await pressButton('Share');
   expect(services.shareSheet.sharedTexts).toEqual([
     expect.stringContaining('- Drinking water: 30 × 1.5 L'),
   ]);
@@ -87,7 +83,7 @@ test('the list is shared as plain text', async () => {
 test('a failed share is reported', async () => {
   const { services } = await renderShoppingList();
   services.shareSheet.isFailing = true;
-  await pressControl('button', 'Share');
+  await pressButton('Share');
   expect(screen.getByText('The list could not be shared. Try again.')).toBeOnTheScreen();
 });
 

@@ -13,7 +13,7 @@ import { PlanEntryRow } from '@/components/plan/plan-entry-row';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section, SectionHint } from '@/components/ui/section';
-import { CATEGORY_ICONS } from '@/constants/icons';
+import { Text } from '@/components/ui/text';
 import { isOnboarded } from '@/domain/initial-data';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useOverview } from '@/hooks/use-stores';
@@ -25,13 +25,14 @@ const FEATURED_GUIDE_IDS = ['information', 'sheltering', 'evacuating'];
 
 function renderRecord(record: EmergencyRecord): ReactNode {
   if (record.type === 'plan') return <PlanEntryRow key={record.key} entry={record.entry} />;
+  if (record.type === 'location') {
+    const { icon, title, description } = record;
+    return <ListRow isTitleStrong icon={icon} title={title} description={description} />;
+  }
   return (
-    <ListRow
-      isTitleStrong
-      icon={record.type === 'location' ? CATEGORY_ICONS[record.category] : HeartPulse}
-      title={record.title}
-      description={record.description}
-    />
+    <ListRow isTitleStrong icon={HeartPulse} title={record.title}>
+      <Text>{record.description}</Text>
+    </ListRow>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ListSection } from '@/components/layout/screen-section-list';
-import type { ItemCategory } from '@/domain/enums';
+import { CATEGORY_ICONS, KIT_ICONS, type IconComponent } from '@/constants/icons';
+import type { StockReference } from '@/domain/kit-summary';
 import { groupStockByLocation } from '@/domain/locations';
 import type { Overview } from '@/domain/overview';
 import { numberMembers } from '@/domain/people';
@@ -11,7 +12,7 @@ import type { Localizer } from '@/i18n/localizer';
 export type EmergencyRecord = { key: string } & (
   | { type: 'plan'; entry: PlanEntry }
   | { type: 'healthNote'; title: string; description: string }
-  | { type: 'location'; title: string; description: string; category: ItemCategory }
+  | { type: 'location'; title: string; description: string; icon: IconComponent }
 );
 
 const PLAN_SECTIONS = [
@@ -31,13 +32,19 @@ function listHealthNotes({ data }: Overview, localizer: Localizer): EmergencyRec
     }));
 }
 
+/** The kit's icon for a kit that travels as one, else the icon of the first item's category. */
+function getLocationIcon([first]: readonly StockReference[]): IconComponent {
+  if (first && first.kit.type !== 'home') return KIT_ICONS[first.kit.type];
+  return CATEGORY_ICONS[first?.entry.item.category ?? 'other'];
+}
+
 function listLocations({ kits, today }: Overview, localizer: Localizer): EmergencyRecord[] {
   return groupStockByLocation(kits, today).map(({ location, stock }) => ({
     key: `location/${location}`,
     type: 'location',
     title: location,
     description: [...new Set(stock.map(({ entry }) => getEntryName(entry, localizer)))].join(', '),
-    category: stock[0]?.entry.item.category ?? 'other',
+    icon: getLocationIcon(stock),
   }));
 }
 

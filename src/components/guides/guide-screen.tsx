@@ -14,12 +14,15 @@ import { PointList, StepList, WarningList } from './guide-sections';
 import { RelatedItems } from './related-items';
 import { useGuides, type Guide } from './use-guides';
 
-function GuideBody({ guide }: { guide: Guide }): ReactNode {
+type GuideBodyProps = { guide: Guide; callButton: ReactNode };
+
+function GuideBody({ guide, callButton }: GuideBodyProps): ReactNode {
   const sections = guide.sections.map((section) => (
     <PointList key={section.heading} {...section} />
   ));
   const warningsAndItems = (
     <>
+      {callButton}
       <WarningList warnings={guide.warnings} />
       <RelatedItems templateKeys={guide.relatedKeys} />
     </>
@@ -45,16 +48,15 @@ export function GuideScreen(): ReactNode {
   const { t } = useLocalizer();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { hazardGuides, generalGuides } = useGuides();
-  // At large text sizes the title moves into the header, so that the first step stays in view.
-  const isTitleInHeader = useIsLargeText();
+  // Large text needs the height: the title moves into the header, and the call button scrolls.
+  const isLargeText = useIsLargeText();
   const guide = [...hazardGuides, ...generalGuides].find((candidate) => candidate.id === id);
   if (!guide) return <NotFoundScreen />;
 
+  const callButton = <EmergencyCallButton variant="destructiveOutline" />;
   return (
-    <Screen
-      title={isTitleInHeader ? guide.title : undefined}
-      footer={<EmergencyCallButton variant="destructiveOutline" />}>
-      {!isTitleInHeader && (
+    <Screen title={isLargeText ? guide.title : undefined} footer={!isLargeText && callButton}>
+      {!isLargeText && (
         <View className="mb-1 flex-row items-center gap-3">
           <IconTile icon={guide.icon} tone={guide.tone} isLarge />
           <Text role="heading" variant="title" className="flex-1">
@@ -63,7 +65,7 @@ export function GuideScreen(): ReactNode {
         </View>
       )}
       <View className="gap-6">
-        <GuideBody guide={guide} />
+        <GuideBody guide={guide} callButton={isLargeText && callButton} />
         <Text variant="secondary">{t('guides.localInstructions')}</Text>
       </View>
     </Screen>

@@ -17,7 +17,7 @@ export function StepList({ steps }: { steps: readonly string[] }): ReactNode {
       </Text>
       {steps.map((step, index) => (
         <View key={step} accessible className="flex-row items-start gap-3">
-          <View className="bg-primary-subtle min-w-7 items-center rounded-full px-1.5 py-1">
+          <View className="min-w-7 items-center rounded-full bg-primary-subtle px-1.5 py-1">
             <Text variant="secondary" tone="primary" weight="semibold" className="tabular-nums">
               {format.number(index + 1)}
             </Text>
@@ -34,7 +34,7 @@ export function StepList({ steps }: { steps: readonly string[] }): ReactNode {
 export function WarningList({ warnings }: { warnings: readonly string[] }): ReactNode {
   const { t } = useLocalizer();
   return (
-    <View className="bg-destructive-subtle gap-3 rounded-xl p-4">
+    <View className="gap-3 rounded-xl bg-destructive-subtle p-4">
       <View className="flex-row items-center gap-2">
         <Icon icon={TriangleAlert} tone="destructive" />
         <Text
@@ -47,7 +47,7 @@ export function WarningList({ warnings }: { warnings: readonly string[] }): Reac
         </Text>
       </View>
       {warnings.map((warning) => (
-        <View key={warning} className="border-destructive/20 border-t pt-3">
+        <View key={warning} className="border-t border-destructive/20 pt-3">
           <Text variant="guide">{warning}</Text>
         </View>
       ))}

@@ -4,13 +4,11 @@ import { Pressable, View } from 'react-native';
 
 import { Checkbox } from '@/components/ui/checkbox';
 import { Icon } from '@/components/ui/icon';
-import { ROW_CLASSES } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { ShoppingLine } from '@/domain/shopping-list';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { joinLabels } from '@/i18n/household-labels';
 import { getEntryName } from '@/i18n/item-labels';
-import { mergeClasses } from '@/lib/class-names';
 
 import {
   describeFoodPack,
@@ -29,9 +27,10 @@ export function ShoppingRow({ line, onMarkBought, onOpen }: ShoppingRowProps): R
   const localizer = useLocalizer();
   const name = getEntryName(line.entry, localizer);
   const shares = describeShares(line, localizer);
+  const isInPacks = line.packItem !== null && line.packItem.unitKind !== 'pcs';
   const details = [
     describeFoodPack(line, localizer),
-    ...(line.packItem ? shares : [joinLabels(shares)]),
+    ...(isInPacks ? shares : [joinLabels(shares)]),
   ];
   const outcome = describeOutcome(line, localizer);
   return (
@@ -44,22 +43,22 @@ export function ShoppingRow({ line, onMarkBought, onOpen }: ShoppingRowProps): R
       <Pressable
         role="button"
         onPress={() => onOpen(line)}
-        className={mergeClasses(ROW_CLASSES, 'flex-1 gap-2 active:opacity-60')}>
-        <View className="flex-1">
-          <View className="flex-row flex-wrap justify-between gap-x-3">
+        className="min-h-15 flex-1 justify-center py-2.5 active:opacity-60">
+        <View className="flex-row items-center gap-1.5">
+          <View className="flex-1 flex-row flex-wrap justify-between gap-x-3">
             <Text className="shrink">{name}</Text>
             <Text weight="semibold" className="shrink tabular-nums">
               {describeTotal(line, localizer)}
             </Text>
           </View>
-          <Text variant="secondary">{details.filter(Boolean).join('\n')}</Text>
-          {outcome && (
-            <Text variant="secondary" tone="primary" weight="semibold" className="pt-1">
-              {outcome}
-            </Text>
-          )}
+          <Icon icon={ChevronRight} tone="muted" size={18} />
         </View>
-        <Icon icon={ChevronRight} tone="muted" size={18} />
+        <Text variant="secondary">{details.filter(Boolean).join('\n')}</Text>
+        {outcome && (
+          <Text variant="secondary" tone="primary" weight="semibold" className="pt-1">
+            {outcome}
+          </Text>
+        )}
       </Pressable>
     </View>
   );
