@@ -3,10 +3,12 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { IconTile } from '@/components/ui/icon';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLocalizer } from '@/hooks/use-localizer';
 
@@ -25,7 +27,12 @@ function LoadBackupStep(): ReactNode {
 
   if (progress !== null) {
     const label = t(step.name === 'importing' ? 'backup.importing' : 'backup.checking');
-    return <BackupProgress label={label} fraction={progress} />;
+    return (
+      <View className="gap-6 py-10">
+        <IconTile icon={FileDown} isLarge className="self-center" />
+        <BackupProgress label={label} fraction={progress} />
+      </View>
+    );
   }
   if (step.name === 'review') {
     return (

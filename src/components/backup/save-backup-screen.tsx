@@ -1,6 +1,7 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Screen } from '@/components/layout/screen';
 import { Banner } from '@/components/ui/banner';
@@ -35,7 +36,7 @@ export function SaveBackupScreen(): ReactNode {
   // The file also holds the premium data that the overview hides.
   const storedData = useAppState((state) => state.storedData);
 
-  const footer =
+  const controls =
     progress === null ? (
       <>
         <SaveOutcome step={step} />
@@ -46,7 +47,7 @@ export function SaveBackupScreen(): ReactNode {
     );
 
   return (
-    <Screen title={t('backup.saveTitle')} footer={footer}>
+    <Screen title={t('backup.saveTitle')}>
       <Text tone="muted">{t('backup.saveIntroduction')}</Text>
       <Banner
         tone="warning"
@@ -55,6 +56,7 @@ export function SaveBackupScreen(): ReactNode {
         message={t('backup.privacyMessage')}
       />
       <BackupContentsSection contents={summarizeBackup(storedData)} />
+      <View className="mt-auto gap-2 pt-3">{controls}</View>
     </Screen>
   );
 }

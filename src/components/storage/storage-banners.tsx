@@ -9,6 +9,9 @@ import { useStores } from '@/hooks/use-stores';
 import type { StorageNotice } from '@/services/storage/document-storage';
 import type { StorageState } from '@/stores/storage-store';
 
+// The height is capped so that large text cannot push the screen's own content out of view.
+const SCROLL_VIEW_STYLE = { flexGrow: 0, flexShrink: 0, maxHeight: '35%' } as const;
+
 type StorageProblem = StorageNotice | 'eraseFailed' | 'saveFailed';
 
 // A notice comes first because it can be dismissed, which then reveals a failure.
@@ -31,9 +34,8 @@ export function StorageBanners(): ReactNode {
     ? { label: t('common.retry'), onPress: () => void flush() }
     : { label: t('common.close'), onPress: dismissNotice };
 
-  // The height is capped so that large text cannot push the screen's own content out of view.
   return (
-    <ScrollView className="mx-4 mb-2 max-h-2/5 shrink-0 grow-0">
+    <ScrollView className="mx-4 mt-1 mb-2" style={SCROLL_VIEW_STYLE}>
       <Banner
         isAlert
         tone={problem === 'backupUsed' ? 'warning' : 'destructive'}
