@@ -21,7 +21,7 @@ export const FOOD_PRESETS = {
 
 export type FoodPresetKey = keyof typeof FOOD_PRESETS;
 
-export function isFoodPresetKey(key: string): key is FoodPresetKey {
+function isFoodPresetKey(key: string): key is FoodPresetKey {
   return Object.hasOwn(FOOD_PRESETS, key);
 }
 

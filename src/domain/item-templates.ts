@@ -89,7 +89,7 @@ export type TemplateKey = keyof typeof TEMPLATES;
 
 export const ITEM_TEMPLATES: Record<TemplateKey, ItemTemplate> = TEMPLATES;
 
-export function isTemplateKey(key: string): key is TemplateKey {
+function isTemplateKey(key: string): key is TemplateKey {
   return Object.hasOwn(TEMPLATES, key);
 }
 

@@ -66,7 +66,7 @@ export function countLinePacks({ shares }: ShoppingLine): number {
 }
 
 /** The amount in `packCount` packs of the line. 0 for a tick item. */
-export function calculatePurchaseAmount({ packItem }: ShoppingLine, packCount: number): Amount {
+function calculatePurchaseAmount({ packItem }: ShoppingLine, packCount: number): Amount {
   return packItem ? calculateStockAmount({ unitSize: packItem.unitSize, heldCount: packCount }) : 0;
 }
 
