@@ -10,6 +10,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useStores } from '@/hooks/use-stores';
 
@@ -18,12 +19,13 @@ import { ExportContents } from './export-contents';
 export function ExportScreen(): ReactNode {
   const { t } = useLocalizer();
   const { status, failure, exportPdf, cancelExport } = useStore(useStores().exportStore);
+  const isLargeText = useIsLargeText();
   const isRendering = status === 'rendering';
   useAnnouncement(isRendering ? t('export.rendering') : null);
   // After leaving, a slow render must not open a system sheet over another screen.
   useEffect(() => cancelExport, [cancelExport]);
 
-  const footer = (
+  const actions = (
     <>
       {failure && (
         <Banner
@@ -51,10 +53,12 @@ export function ExportScreen(): ReactNode {
 
   return (
     <PremiumGate title={t('export.title')} description={t('export.introduction')}>
-      <Screen title={t('export.title')} footer={footer}>
+      {/* At large text sizes a fixed footer with a failure would not fit on a small screen. */}
+      <Screen title={t('export.title')} footer={isLargeText ? null : actions}>
         <Text tone="muted">{t('export.introduction')}</Text>
         <ExportContents />
         <Text variant="secondary">{t('export.privacy')}</Text>
+        {isLargeText && actions}
       </Screen>
     </PremiumGate>
   );
