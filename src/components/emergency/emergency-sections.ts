@@ -1,5 +1,6 @@
 import type { ListSection } from '@/components/layout/screen-section-list';
-import { CATEGORY_ICONS, KIT_ICONS, type IconComponent } from '@/constants/icons';
+import { KIT_ICONS, type IconComponent } from '@/constants/icons';
+import { getItemIcon } from '@/constants/item-icons';
 import type { StockReference } from '@/domain/kit-summary';
 import { groupStockByLocation } from '@/domain/locations';
 import type { Overview } from '@/domain/overview';
@@ -32,10 +33,11 @@ function listHealthNotes({ data }: Overview, localizer: Localizer): EmergencyRec
     }));
 }
 
-/** The kit's icon for a kit that travels as one, else the icon of the first item's category. */
+/** The kit's icon for a kit that travels as one, else the first item's icon. */
 function getLocationIcon([first]: readonly StockReference[]): IconComponent {
-  if (first && first.kit.type !== 'home') return KIT_ICONS[first.kit.type];
-  return CATEGORY_ICONS[first?.entry.item.category ?? 'other'];
+  return first?.kit.type === 'home'
+    ? getItemIcon(first.entry.item)
+    : KIT_ICONS[first?.kit.type ?? 'home'];
 }
 
 function listLocations({ kits, today }: Overview, localizer: Localizer): EmergencyRecord[] {

@@ -61,9 +61,7 @@ export function ReplaceSheet(props: ReplaceSheetProps): ReactNode {
   const localizer = useLocalizer();
   const { t } = localizer;
   return (
-    <Sheet
-      title={t('expiry.replaceTitle', { name: getFullStockName(props.stock, localizer) })}
-      onClose={props.onClose}>
+    <Sheet title={getFullStockName(props.stock, localizer)} onClose={props.onClose}>
       <Text tone="muted">{t('expiry.replaceMessage')}</Text>
       <ReplaceForm {...props} />
     </Sheet>

@@ -5,7 +5,7 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { CATEGORY_ICONS } from '@/constants/icons';
+import { getItemIcon } from '@/constants/item-icons';
 import type { TemplateKey } from '@/domain/item-templates';
 import { listRelatedEntries, type RelatedEntry } from '@/domain/related-entries';
 import { useLocalizer } from '@/hooks/use-localizer';
@@ -22,7 +22,7 @@ function RelatedItemRow({ entry, kit, locations }: RelatedEntry): ReactNode {
   const whereabouts = joinLabels([isKitNamed ? t(`kits.names.${kit.type}`) : null, ...locations]);
   return (
     <ListRow
-      icon={CATEGORY_ICONS[item.category]}
+      icon={getItemIcon(item)}
       iconTone={isAbsent ? 'muted' : 'primary'}
       title={getEntryName(entry, localizer)}
       description={isAbsent ? undefined : whereabouts}

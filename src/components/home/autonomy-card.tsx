@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ProgressArc } from '@/components/ui/progress-arc';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { Text } from '@/components/ui/text';
+import { MAX_TITLE_FONT_SCALE, Text } from '@/components/ui/text';
 import { CATEGORY_ICONS } from '@/constants/icons';
 import {
   GAUGE_SUPPLIES,
@@ -21,9 +21,7 @@ import { useLocalizer } from '@/hooks/use-localizer';
 
 import { AutonomySheet } from './autonomy-sheet';
 
-// The text inside the fixed-size gauge is already large.
-const MAX_GAUGE_TEXT_SCALE = 1.2;
-
+/** Its size is fixed, so its text grows no more than a title does. */
 function Gauge({ autonomy: { hours, targetHours } }: { autonomy: Autonomy }): ReactNode {
   const { t, format } = useLocalizer();
   const target = format.hours(targetHours);
@@ -46,15 +44,15 @@ function Gauge({ autonomy: { hours, targetHours } }: { autonomy: Autonomy }): Re
         <View className="flex-row items-baseline gap-1 pt-10">
           <Text
             variant="gauge"
-            maxFontSizeMultiplier={MAX_GAUGE_TEXT_SCALE}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             className="tabular-nums">
             {hours === null ? '—' : format.number(hours)}
           </Text>
-          <Text variant="heading" maxFontSizeMultiplier={MAX_GAUGE_TEXT_SCALE}>
+          <Text variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {format.symbol('hours')}
           </Text>
         </View>
-        <Text variant="secondary" maxFontSizeMultiplier={MAX_GAUGE_TEXT_SCALE}>
+        <Text variant="secondary" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
           {t('home.gaugeTarget', { hours: target })}
         </Text>
       </ProgressArc>

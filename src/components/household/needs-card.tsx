@@ -13,7 +13,7 @@ export function NeedsCard(): ReactNode {
   const { t, format } = useLocalizer();
   const coverage = getCoverage(useOverview().data, 'home');
   return (
-    <View accessible aria-live="polite" className="bg-primary-subtle gap-1.5 rounded-xl p-4">
+    <View accessible aria-live="polite" className="gap-1.5 rounded-xl bg-primary-subtle p-4">
       <Text variant="secondary">{t('household.needs', { count: coverage.days })}</Text>
       <View className="flex-row flex-wrap gap-x-4 gap-y-2">
         {GAUGE_SUPPLIES.map((supply) => (

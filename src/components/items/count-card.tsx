@@ -60,7 +60,7 @@ export function CountCard({ form, storedPack, measure }: CountCardProps): ReactN
       )}
       <StepperField
         title={t(measure === null ? 'item.count' : 'item.heldCount')}
-        min={0}
+        min={measure === null ? 1 : 0}
         max={MAX_HELD_COUNT}
         {...form.getFieldProps('heldCount')}
       />

@@ -47,7 +47,8 @@ export function createFormValues(
     kcalPer100Grams: toText(item?.kcalPer100Grams),
     kcalPerPack: hasPackEnergy ? toText(item.unitSize) : '',
     piecesPerPack: item?.unitKind === 'pcs' ? toText(item.unitSize) : '1',
-    heldCount: String(item?.heldCount ?? 1),
+    // A tick item's count says how many the tick stands for, so it starts at 1.
+    heldCount: String(item && (entry?.target || item.heldCount > 0) ? item.heldCount : 1),
     ticked: item?.ticked ?? false,
     location: item?.location ?? '',
     expiry: item?.expiry ?? null,

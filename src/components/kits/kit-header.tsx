@@ -57,7 +57,7 @@ export function KitHeader({
           role="button"
           accessibilityHint={t('kits.why')}
           onPress={onExplain}
-          className="max-w-full flex-row items-center gap-3 active:opacity-60">
+          className="min-w-48 flex-1 flex-row items-center gap-3 active:opacity-60">
           <Ring percent={summary.percent} size="small" />
           <View className="shrink">
             <Text weight="semibold" className="tabular-nums">

@@ -29,7 +29,7 @@ function KitCard({ type, summary }: { type: KitType; summary: KitSummary | undef
     <Pressable
       role="button"
       onPress={summary ? () => router.navigate(`/kit/${type}`) : openPaywall}
-      className="border-border bg-card rounded-xl border px-3.5 py-1 active:opacity-70">
+      className="rounded-xl border border-border bg-card px-3.5 py-1 active:opacity-70">
       <View className={ROW_CLASSES}>
         <RowContent
           icon={KIT_ICONS[type]}

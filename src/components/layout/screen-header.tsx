@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { MAX_TITLE_FONT_SCALE, Text } from '@/components/ui/text';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { goBack } from '@/lib/navigation';
 
@@ -18,9 +18,6 @@ export type ScreenHeaderProps = {
   headerAction?: ReactNode;
 };
 
-// The header does not scroll, so its title grows less than other text and leaves room for content.
-const MAX_TITLE_SCALE = 1.3;
-
 export function ScreenHeader({
   kind = 'stack',
   title,
@@ -32,7 +29,9 @@ export function ScreenHeader({
     <Text
       role="heading"
       variant={isStack ? 'heading' : 'title'}
-      maxFontSizeMultiplier={MAX_TITLE_SCALE}
+      testID="screen-title"
+      // The header does not scroll, so a larger title would leave no room for the content.
+      maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
       className="shrink">
       {title}
     </Text>

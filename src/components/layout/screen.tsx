@@ -33,7 +33,7 @@ export function Screen({
 
   return (
     <View
-      className="bg-background flex-1"
+      className="flex-1 bg-background"
       style={{
         paddingTop: insets.top,
         paddingBottom: bottomInset,
@@ -58,7 +58,7 @@ export function Screen({
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
-            className="bg-background gap-2 px-4 py-3"
+            className="gap-2 bg-background px-4 py-3"
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
           </View>

@@ -26,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View
       role="tablist"
-      className="border-border bg-card flex-row border-t"
+      className="flex-row border-t border-border bg-card"
       style={{
         paddingBottom: insets.bottom,
         paddingLeft: insets.left,

@@ -30,7 +30,7 @@ export function UndoBar(): ReactNode {
   const undo = useAppState((state) => state.undo);
   if (!undoOffer || !isFocused) return null;
   return (
-    <View className="bg-foreground absolute right-4 bottom-3 left-4 flex-row flex-wrap items-center justify-end rounded-xl pl-4">
+    <View className="absolute right-4 bottom-3 left-4 flex-row flex-wrap items-center justify-end rounded-xl bg-foreground pl-4">
       <Text variant="secondary" tone="inverse" className="min-w-1/2 flex-1 py-3">
         {undoOffer.message}
       </Text>

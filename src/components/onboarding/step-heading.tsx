@@ -24,7 +24,7 @@ export function StepHeading({ step, title, message, children }: StepHeadingProps
       </View>
       {children}
       <View className="gap-1">
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant="title">
           {title}
         </Text>
         <Text tone="muted">{message}</Text>

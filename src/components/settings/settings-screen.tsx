@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
+import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 
 import { Screen } from '@/components/layout/screen';
@@ -44,6 +45,16 @@ export function SettingsScreen(): ReactNode {
       <WaterSettings />
       <PremiumSection />
       <ReminderSection />
+      <Section title={t('export.action')}>
+        <ListCard>
+          <ListRow
+            icon={Printer}
+            title={t('export.title')}
+            description={t('paywall.features.pdf.description')}
+            onPress={() => router.navigate('/export')}
+          />
+        </ListCard>
+      </Section>
       <DataSection />
       <Section title={t('settings.app')}>
         <ListCard>

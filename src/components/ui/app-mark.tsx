@@ -5,7 +5,7 @@ import markImage from '../../../assets/mark.png';
 
 export function AppMark(): ReactNode {
   return (
-    <View aria-hidden className="bg-primary size-14 items-center justify-center rounded-xl">
+    <View aria-hidden className="size-14 items-center justify-center rounded-xl bg-primary">
       <Image
         source={markImage}
         tintColorClassName="accent-primary-foreground"

@@ -24,12 +24,12 @@ const getButtonClasses = cva(
     variants: {
       variant: {
         primary: 'bg-primary',
-        outline: 'border-border bg-card border',
+        outline: 'border border-border bg-card',
         ghost: '',
         link: '',
         destructive: 'bg-destructive',
         destructiveSubtle: 'bg-destructive-subtle',
-        destructiveOutline: 'border-border bg-card border',
+        destructiveOutline: 'border border-border bg-card',
       },
       size: { default: 'min-h-13 px-4', small: 'min-h-12 px-3' },
       isDisabled: { true: 'opacity-50' },

@@ -13,7 +13,7 @@ export function Card({ className, ...props }: ViewProps): ReactNode {
 }
 
 export function Divider(): ReactNode {
-  return <View className="bg-border h-px" />;
+  return <View className="h-px bg-border" />;
 }
 
 /** A card of rows with a divider between each pair. */

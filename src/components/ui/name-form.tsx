@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { useRef } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
 import { z } from 'zod';
 
 import { createUniqueLineField } from '@/domain/form-fields';
@@ -8,6 +8,7 @@ import { useForm } from '@/hooks/use-form';
 import { useLocalizer } from '@/hooks/use-localizer';
 
 import { Button } from './button';
+import { SheetOpenedContext } from './sheet';
 import { TextField } from './text-field';
 
 type NameFormProps = {
@@ -29,6 +30,13 @@ export function NameForm({
   const form = useForm({ name: initialName });
   // The sheet stays on screen while it closes, where a second tap would save again.
   const isSavedRef = useRef(false);
+  const inputRef = useRef<TextInput>(null);
+  const shouldFocus = use(SheetOpenedContext) && initialName === '';
+
+  // Focusing earlier would open the keyboard while the sheet is still off screen.
+  useEffect(() => {
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus]);
 
   function saveName(): void {
     if (isSavedRef.current) return;
@@ -43,7 +51,7 @@ export function NameForm({
       <TextField
         label={t('common.name')}
         placeholder={placeholder}
-        autoFocus={initialName === ''}
+        ref={inputRef}
         onSubmitEditing={saveName}
         {...form.getFieldProps('name')}
       />

@@ -26,7 +26,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="bg-muted h-1.5 overflow-hidden rounded-full">
+      className="h-1.5 overflow-hidden rounded-full bg-muted">
       <View
         className={mergeClasses(
           'h-full rounded-full',

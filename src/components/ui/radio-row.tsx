@@ -21,7 +21,7 @@ export function RadioRow({ isSelected, onPress, children }: RadioRowProps): Reac
           'size-6 items-center justify-center rounded-full border-2',
           isSelected ? 'border-primary' : 'border-muted-foreground'
         )}>
-        {isSelected && <View className="bg-primary size-3 rounded-full" />}
+        {isSelected && <View className="size-3 rounded-full bg-primary" />}
       </View>
     </Pressable>
   );

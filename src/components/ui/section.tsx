@@ -32,7 +32,7 @@ export function Section({
 /** Stands in for an empty section's content and says what belongs there. */
 export function SectionHint({ text }: { text: string }): ReactNode {
   return (
-    <View className="border-border rounded-xl border border-dashed p-4">
+    <View className="rounded-xl border border-dashed border-border p-4">
       <Text variant="secondary">{text}</Text>
     </View>
   );

@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { createContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,6 +19,9 @@ import { useOpenSheetRegistration } from './sheet-provider';
 import { Text } from './text';
 
 const EDGE_GAP = 16;
+
+/** True once the surrounding sheet has finished sliding in. */
+export const SheetOpenedContext = createContext(false);
 
 // The library's own parts carry English accessibility labels; these are silent.
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
@@ -40,13 +43,13 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return (
     <View
       style={style}
-      className="border-border bg-card pointer-events-none rounded-t-2xl border"
+      className="pointer-events-none rounded-t-2xl border border-border bg-card"
     />
   );
 }
 
 function Handle(): ReactNode {
-  return <View className="bg-border mt-2 h-1 w-9 self-center rounded-full" />;
+  return <View className="mt-2 h-1 w-9 self-center rounded-full bg-border" />;
 }
 
 type SheetProps = { title: string; onClose: () => void; children: ReactNode };
@@ -61,6 +64,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
+  const [hasOpened, setHasOpened] = useState(false);
   const requestClose = useEffectEvent(onClose);
   useOpenSheetRegistration();
   useAnnouncement(title);
@@ -90,6 +94,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={() => setHasOpened(true)}
       // After unmounting, the closing animation still reports a dismissal, which must not close
       // the next sheet.
       onDismiss={() => isMountedRef.current && onClose()}>
@@ -112,7 +117,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
               className="-mr-3"
             />
           </View>
-          {children}
+          <SheetOpenedContext value={hasOpened}>{children}</SheetOpenedContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { getFontFamily, type FontWeight } from '@/constants/fonts';
@@ -13,7 +13,11 @@ import { Field } from './field';
 import { Icon } from './icon';
 import { MAX_FONT_SCALE, Text } from './text';
 
-type InputProps = TextInputProps & { 'aria-label': string; weight?: FontWeight };
+type InputProps = TextInputProps & {
+  ref?: Ref<TextInput>;
+  'aria-label': string;
+  weight?: FontWeight;
+};
 
 /** A bare text input in the app's type. */
 export function Input({ weight = 'regular', className, ...props }: InputProps): ReactNode {
@@ -21,7 +25,7 @@ export function Input({ weight = 'regular', className, ...props }: InputProps): 
   return (
     <TextInput
       // A size without a line height: iOS misplaces single-line input text that has one.
-      className={mergeClasses('text-foreground min-h-12 text-[16px]', className)}
+      className={mergeClasses('text-foreground min-h-12 text-[16px] outline-0', className)}
       style={{ fontFamily: getFontFamily(language, weight) }}
       placeholderTextColorClassName="accent-muted-foreground"
       cursorColorClassName="accent-primary"
@@ -34,7 +38,8 @@ export function Input({ weight = 'regular', className, ...props }: InputProps): 
 
 export const INPUT_FRAME_CLASSES = 'border-border bg-card flex-row items-center rounded-lg border';
 
-type TextFieldProps = TextInputProps & {
+type TextFieldProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
+  ref?: Ref<TextInput>;
   label: string;
   hint?: string;
   error?: FieldError;
@@ -53,13 +58,21 @@ export function TextField({
   className,
   ...props
 }: TextFieldProps): ReactNode {
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error} className={className}>
       <View className="flex-row items-center gap-2">
         <View
-          className={mergeClasses(INPUT_FRAME_CLASSES, 'flex-1', error && 'border-destructive')}>
+          className={mergeClasses(
+            INPUT_FRAME_CLASSES,
+            'flex-1',
+            isFocused && 'border-primary',
+            error && 'border-destructive'
+          )}>
           <Input
             aria-label={label}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             textAlignVertical={props.multiline ? 'top' : 'center'}
             className={mergeClasses('min-w-0 flex-1 px-3', props.multiline && 'min-h-24 py-3')}
             {...props}

@@ -36,6 +36,8 @@ const getTextClasses = cva('', {
 const SEMIBOLD_VARIANTS: readonly TextVariant[] = ['gauge', 'title', 'heading'];
 
 export const MAX_FONT_SCALE = 2;
+// A title is already large: at this scale it is still larger than body text at 200%.
+export const MAX_TITLE_FONT_SCALE = 1.3;
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -63,7 +65,7 @@ export function Text({
     <NativeText
       accessibilityLanguage={language ?? appLanguage}
       className={mergeClasses(getTextClasses({ variant, tone: tone ?? defaultTone }), className)}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[{ fontFamily }, style]}
       {...props}
     />
