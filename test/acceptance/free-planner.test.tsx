@@ -1,36 +1,30 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { setHidden, setTicked } from '@/domain/updates/items';
 
 import { createSample } from '../../dev/samples/create-sample';
 import { createPresetPack } from '../../dev/samples/data-editor';
 import { createFreeHousehold, NOW } from '../builders';
-import { flushAsyncWork, renderApp } from '../render-app';
-
-async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await flushAsyncWork();
-}
+import { enterText, pressButton, pressControl } from '../interactions';
+import { renderApp } from '../render-app';
 
 function renderHomeKit() {
   return renderApp({ data: createFreeHousehold().getData(), url: '/kit/home' });
 }
 
 function enterBottleCount(bottleCount: string) {
-  const input = screen.getByLabelText(/^(?!Increase|Decrease).*1\.5\sL bottles/);
-  fireEvent.changeText(input, bottleCount);
-  fireEvent(input, 'blur');
+  enterText(/^(?!Increase|Decrease).*1\.5\sL bottles/, bottleCount);
 }
 
 test('check 1: onboarding 2 adults and 1 child at 3 L sets targets of 27 L and 16,500 kcal', async () => {
   await renderApp();
 
-  await pressControl('button', 'Increase: Adults');
-  await pressControl('button', 'Increase: Children');
-  await pressControl('button', 'Continue');
+  await pressButton('Increase: Adults');
+  await pressButton('Increase: Children');
+  await pressButton('Continue');
   expect(screen.getByRole('radio', { name: /^3\sL/ })).toBeChecked();
-  await pressControl('button', 'Start my kit');
-  await pressControl('button', /^Home kit/);
+  await pressButton('Start my kit');
+  await pressButton(/^Home kit/);
 
   expect(screen.getByText('0 of 27 L')).toBeVisible();
   expect(screen.getByText('0 of 16,500 kcal')).toBeVisible();
@@ -41,7 +35,7 @@ test('check 2: switching the unit to gallons shows the water target as 7.1 gal',
 
   await pressControl('radio', 'US gallons');
   await pressControl('tab', /^Home/);
-  await pressControl('button', /^Home kit/);
+  await pressButton(/^Home kit/);
 
   expect(screen.getByText('0 of 7.1 gal')).toBeVisible();
 });
@@ -99,8 +93,8 @@ test('check 11: with "Missing only" on, an item disappears once it is ticked', a
 test('check 12: erasing all data returns to onboarding and leaves no record', async () => {
   const app = await renderApp({ data: createSample('premium', NOW), url: '/settings' });
 
-  await pressControl('button', 'Erase all data');
-  await pressControl('button', 'Erase everything');
+  await pressButton('Erase all data');
+  await pressButton('Erase everything');
 
   expect(screen.getByText('Who is in your home?')).toBeVisible();
   expect(await app.readStoredData()).toBeNull();
