@@ -15,6 +15,9 @@ import { removeTransferFiles } from '@/services/storage/erase-data';
 import { createFreshData, type AppStore } from './app-store';
 import type { DiagnosticsStore } from './diagnostics-store';
 
+// Keeps validating and serialising the document out of the frame that renders a tap.
+const SAVE_DELAY_MS = 100;
+
 export type StorageState = {
   /** Nothing is written in any status but `ready`. */
   status: 'loading' | OpenResult['status'];
@@ -57,6 +60,7 @@ export function createStorageStore(dependencies: StorageStoreDependencies): Stor
   const enqueueTask = createTaskQueue();
   /** A save that has not started yet, and that later changes therefore share. */
   let queuedSave: Promise<boolean> | null = null;
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
   function recordError(code: string): void {
     diagnosticsStore.getState().record(`storage.${code}`);
@@ -94,6 +98,10 @@ export function createStorageStore(dependencies: StorageStoreDependencies): Stor
       return isSaved;
     }
 
+    function scheduleSave(): void {
+      saveTimer ??= setTimeout(() => void get().flush(), SAVE_DELAY_MS);
+    }
+
     async function loadData(): Promise<void> {
       if (get().status === 'ready') return;
       const result = await documentStorage
@@ -103,7 +111,7 @@ export function createStorageStore(dependencies: StorageStoreDependencies): Stor
 
       appStore.getState().replaceData(result.data);
       appStore.subscribe((state, previousState) => {
-        if (state.storedData !== previousState.storedData) void get().flush();
+        if (state.storedData !== previousState.storedData) scheduleSave();
       });
       set({ status: 'ready', notice: result.notice });
 
@@ -147,6 +155,8 @@ export function createStorageStore(dependencies: StorageStoreDependencies): Stor
       hasEraseFailed: false,
       load: () => enqueueTask(loadData),
       flush: () => {
+        clearTimeout(saveTimer);
+        saveTimer = undefined;
         queuedSave ??= enqueueTask(async () => {
           queuedSave = null;
           return get().status === 'ready' && saveCurrentData();
