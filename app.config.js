@@ -67,7 +67,7 @@ module.exports = {
     bundleIdentifier: APP_ID,
     buildNumber: '1',
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: { CFBundleAllowMixedLocalizations: true, LSApplicationQueriesSchemes: ['tel'] },
   },
   android: {
     package: APP_ID,

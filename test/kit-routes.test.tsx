@@ -41,6 +41,20 @@ describe('kit detail', () => {
     expect((await app.readStoredData()).items[0].heldCount).toBe(12);
   });
 
+  test('a count that is still being typed reaches the editor', async () => {
+    await openHomeKit();
+    fireEvent.changeText(screen.getByLabelText(BOTTLES), '12');
+    await pressButton(/^1.5 L bottles/);
+    expect(screen.getByLabelText('How many you have')).toHaveDisplayValue('12');
+  });
+
+  test('an unneeded car kit leaves the missing count and Home', async () => {
+    await renderApp({ data: createPremiumHousehold().getData(), url: '/kit/car', now: NOW });
+    await pressButton('I do not need this kit');
+    await pressButton('Back');
+    expect(screen.queryByRole('button', { name: /^Car kit/ })).toBeNull();
+  });
+
   test('emptying a count can be undone', async () => {
     await openHomeKit(createHouseholdWithWater({ heldCount: 6 }));
     enterText(BOTTLES, '0');
@@ -51,9 +65,9 @@ describe('kit detail', () => {
   test('an item ticked out of the filtered list returns on Undo', async () => {
     await openHomeKit();
     await pressControl('switch', 'Missing only');
-    await pressControl('checkbox', 'Empty water canister');
+    await pressControl('checkbox', 'Water canister');
     await pressButton('Undo');
-    expect(screen.getByRole('checkbox', { name: 'Empty water canister' })).not.toBeChecked();
+    expect(screen.getByRole('checkbox', { name: 'Water canister' })).not.toBeChecked();
   });
 
   test('the Undo offer ends after a few seconds', async () => {
@@ -81,11 +95,11 @@ describe('kit detail', () => {
 
   test('a hidden item can be shown again', async () => {
     await openHomeKit();
-    await pressButton(/^Empty water canister/);
+    await pressButton(/^Water canister/);
     await pressButton('Hide from this kit');
     await pressButton('Hidden items (1)');
-    await pressButton('Show again: Empty water canister');
-    expect(screen.getByRole('checkbox', { name: 'Empty water canister' })).toBeVisible();
+    await pressButton('Show again: Water canister');
+    expect(screen.getByRole('checkbox', { name: 'Water canister' })).toBeVisible();
   });
 });
 
@@ -157,9 +171,16 @@ describe('expiry', () => {
     await pressButton('1 year');
     await pressButton('Replace');
     expect((await app.readStoredData()).items[0]).toMatchObject({
-      heldCount: 19,
+      heldCount: 1,
       expiry: '2028-01-10',
     });
+  });
+
+  test('expired stock can be removed without recording new stock', async () => {
+    await renderApp({ data: createExpiredWater().getData(), url: '/expiry', now: NOW });
+    await pressButton(`Replace: ${BOTTLES}`);
+    await pressButton('Only remove the old supplies');
+    expect(screen.getByText('No expiry dates yet')).toBeVisible();
   });
 
   test('stock expires at midnight while the screen is open', async () => {
@@ -184,6 +205,7 @@ describe('expiry', () => {
     await renderApp({ data: createPremiumHousehold().getData(), now: new Date(2027, 8, 10, 12) });
     await pressButton(/^Time for a kit check/);
     await pressButton('Mark as checked');
+    await pressButton('Done');
     expect(screen.queryByText('Time for a kit check')).toBeNull();
   });
 });
@@ -214,6 +236,6 @@ describe('rendering', () => {
   });
 
   test('a tick renders its row only', async () => {
-    expect(await listRenderedRows('checkbox', 'Empty water canister')).toEqual(['TickRow']);
+    expect(await listRenderedRows('checkbox', 'Water canister')).toEqual(['TickRow']);
   });
 });

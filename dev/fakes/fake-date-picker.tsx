@@ -11,7 +11,7 @@ function DateTextInput({ value, onChange }: DatePickerProps): ReactElement {
       testID="date-picker"
       accessibilityLabel="YYYY-MM-DD"
       placeholder="YYYY-MM-DD"
-      className="bg-muted text-foreground h-14 rounded-xl text-center text-xl"
+      className="h-14 rounded-xl bg-muted text-center text-xl text-foreground"
       style={{ fontFamily: 'Inter-Regular' }}
       defaultValue={value}
       onChangeText={(text) => {

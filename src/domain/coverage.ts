@@ -3,7 +3,11 @@ import type { PersonCounts } from './people';
 import type { AppData, Pet } from './schema';
 
 /** Whom a kit supplies, and for how long. */
-export type Coverage = PersonCounts & { pets: readonly Pet[]; days: number; waterLevel: WaterLevel };
+export type Coverage = PersonCounts & {
+  pets: readonly Pet[];
+  days: number;
+  waterLevel: WaterLevel;
+};
 
 export function getCoverage(data: AppData, kitType: KitType): Coverage {
   const { waterLevel } = data.settings;

@@ -18,7 +18,9 @@ function listFreeItems(data: AppData, freeKitIds: ReadonlySet<string>): Item[] {
     item.templateKey === 'petFood' || item.templateKey === 'specialNeed';
   const premiumItemIds = new Set(data.items.filter(isPremiumItem).map((item) => item.id));
   return data.items
-    .filter((item) => freeKitIds.has(item.kitId) && !premiumItemIds.has(item.parentItemId ?? item.id))
+    .filter(
+      (item) => freeKitIds.has(item.kitId) && !premiumItemIds.has(item.parentItemId ?? item.id)
+    )
     .map((item) => (item.expiry === null && item.note === '' ? item : removePremiumFields(item)));
 }
 

@@ -15,6 +15,11 @@ export type PetSpecies = (typeof PET_SPECIES)[number];
 export const KIT_TYPES = ['home', 'go', 'car', 'work'] as const;
 export type KitType = (typeof KIT_TYPES)[number];
 
+/** Not every household has a car or a workplace. */
+export function isOptionalKit(type: KitType): boolean {
+  return type === 'car' || type === 'work';
+}
+
 /** In display order. */
 export const ITEM_CATEGORIES = [
   'water',

@@ -127,6 +127,10 @@ describe('findUnitDoubt', () => {
     expect(findUnitDoubt(createContainer(25), null)).toBeNull();
   });
 
+  test('accepts a 7 gal container', () => {
+    expect(findUnitDoubt(createContainer(26.498, 'gal'), null)).toBeNull();
+  });
+
   test('reads 1,500 L as 1,500 ml', () => {
     expect(findUnitDoubt(createContainer(1500), null).convertedPack.unitSize).toBe(1.5);
   });

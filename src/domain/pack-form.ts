@@ -26,7 +26,8 @@ const MAX_CONTAINER_SIZE = 20_000;
 const MAX_NET_WEIGHT_GRAMS = 25_000;
 // High enough for any kJ figure, so that one gets a question and not a range error.
 const MAX_ENERGY_PER_100_GRAMS = 4000;
-const MAX_PLAUSIBLE_LITRES = 25;
+// Compared with the typed figure: 7 gal is over 25 L, but "7" is not a figure in millilitres.
+const MAX_PLAUSIBLE_CONTAINER_SIZE = 25;
 const MAX_PLAUSIBLE_KCAL_PER_100_GRAMS = 900;
 const KILOJOULES_PER_KCAL = 4.184;
 
@@ -89,7 +90,7 @@ export type UnitDoubt = {
 
 /** A size that is already stored was confirmed before, and raises no doubt. */
 export function findUnitDoubt(pack: Pack, storedPack: Pack | null): UnitDoubt | null {
-  if (pack.unitKind === 'L' && pack.unitSize > MAX_PLAUSIBLE_LITRES) {
+  if (pack.unitKind === 'L' && getContainerSize(pack) > MAX_PLAUSIBLE_CONTAINER_SIZE) {
     if (pack.unitSize === storedPack?.unitSize) return null;
     const typedValue = getContainerSize(pack);
     const convertedPack = createContainer(fromAmount(typedValue), 'L', null);

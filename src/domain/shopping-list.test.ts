@@ -30,7 +30,8 @@ function getWaterLine(household: TestHousehold) {
 
 function createHouseholdWithTenLitres() {
   const household = createFreeHousehold();
-  household.addItem('home', { ...createBottlePack(5), heldCount: 2 });
+  household.editItem('home', 'water', { heldCount: 4 });
+  household.addItem('home', { ...createBottlePack(2), heldCount: 2 });
   return household;
 }
 
@@ -55,6 +56,22 @@ test('the pack comes from the first kit that holds stock, even a complete one', 
     packItem: { unitSize: 2 },
     shares: [{ packCount: 14 }],
   });
+});
+
+test('a household that holds only another size is offered that size', () => {
+  const household = createFreeHousehold();
+  household.addItem('home', { ...createBottlePack(5), heldCount: 2 });
+  const { packItem, shares } = getWaterLine(household);
+  expect([shares[0]?.packCount, packItem?.unitSize]).toEqual([4, 5]);
+});
+
+test('a tick item is listed with its own count', () => {
+  const household = createFreeHousehold();
+  household.addItem('home', { name: 'Candles', heldCount: 12 });
+  const line = createShoppingList(household.getOverview().kits).find(
+    ({ entry }) => entry.item.name === 'Candles'
+  );
+  expect(line?.shares[0]?.packCount).toBe(12);
 });
 
 test('water and food lead the list', () => {

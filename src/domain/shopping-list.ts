@@ -5,9 +5,9 @@ import { calculateHoursWithAddedStock, GAUGE_SUPPLIES, type GaugeSupply } from '
 import { ITEM_CATEGORIES } from './enums';
 import type { KitEntry, KitSummary } from './kit-summary';
 import type { Item } from './schema';
-import { calculateStockAmount, countPacks, getSupplyKey } from './stock';
+import { calculateStockAmount, countPacks, getSupplyKey, isHeld } from './stock';
 
-/** What one kit lacks of a supply. `packCount` is 1 for a tick item. */
+/** What one kit lacks of a supply. For a tick item, `packCount` is the item's own count. */
 export type KitShare = { summary: KitSummary; entry: KitEntry; packCount: number };
 
 /** One supply that is missing from at least one kit. */
@@ -29,17 +29,27 @@ function listSupplyEntries(summary: KitSummary): SupplyEntry[] {
   );
 }
 
+/** The first quantity item that itself holds stock, or else the sub-item that holds the most. */
+function findUsedPack(supplyEntries: readonly SupplyEntry[]): Item | undefined {
+  const heldStock = supplyEntries.flatMap(({ entry }) => entry.stock).filter(isHeld);
+  return (
+    heldStock.find((item) => item.parentItemId === null) ??
+    heldStock.sort((first, second) => calculateStockAmount(second) - calculateStockAmount(first))[0]
+  );
+}
+
 function createLines(supplyEntries: readonly SupplyEntry[]): ShoppingLine[] {
   const missingEntries = supplyEntries.filter(({ entry }) => !entry.isSatisfied);
   const [firstMissing] = missingEntries;
   if (!firstMissing) return [];
   const { key, entry: firstEntry } = firstMissing;
-  const stockedEntry = supplyEntries.find(({ entry }) => entry.item.heldCount > 0)?.entry;
-  const packItem = firstEntry.target ? (stockedEntry ?? firstEntry).item : null;
+  const packItem = firstEntry.target ? (findUsedPack(supplyEntries) ?? firstEntry.item) : null;
   const shares = missingEntries.map(({ summary, entry }) => ({
     summary,
     entry,
-    packCount: packItem ? countPacks(entry.missingAmount, packItem) : 1,
+    packCount: packItem
+      ? countPacks(entry.missingAmount, packItem)
+      : Math.max(entry.item.heldCount, 1),
   }));
   return [{ key, entry: firstEntry, packItem, shares }];
 }
@@ -59,6 +69,18 @@ export function createShoppingList(summaries: readonly KitSummary[]): ShoppingLi
   return [...groupBy(summaries.flatMap(listSupplyEntries), ({ key }) => key).values()]
     .flatMap(createLines)
     .sort((first, second) => getSortRank(first) - getSortRank(second));
+}
+
+/** The pack to buy for the quantity item `itemId` and how many, as the shopping list has them. */
+export function findPacksToBuy(
+  summaries: readonly KitSummary[],
+  itemId: string
+): { packItem: Item; packCount: number } | null {
+  for (const { packItem, shares } of createShoppingList(summaries)) {
+    const share = shares.find(({ entry }) => entry.item.id === itemId);
+    if (share && packItem) return { packItem, packCount: share.packCount };
+  }
+  return null;
 }
 
 export function countLinePacks({ shares }: ShoppingLine): number {

@@ -18,6 +18,11 @@ export function countPacks(amount: Amount, pack: Pick<Item, 'unitSize'>): number
   return Math.ceil(amount / toAmount(pack.unitSize));
 }
 
+/** True for stock that is counted one by one, and so has no pack size to show. */
+export function isSinglePiece(pack: Pick<Item, 'unitKind' | 'unitSize'>): boolean {
+  return pack.unitKind === 'pcs' && pack.unitSize === 1;
+}
+
 /** True for a quantity item and its sub-items; false for a tick item. */
 export function isCounted(item: Item): boolean {
   return item.parentItemId !== null || getTemplate(item)?.targetRule !== undefined;

@@ -8,7 +8,9 @@ type RecordChange<Value> = { id: string; index: number; before: Value | null; af
 
 /** The records that one update changed. */
 export type DataChange = {
-  [Collection in 'items' | 'planEntries' | 'reminders']: RecordChange<AppData[Collection][number]>[];
+  [Collection in 'items' | 'planEntries' | 'reminders']: RecordChange<
+    AppData[Collection][number]
+  >[];
 };
 
 function diffRecords<Value extends IdentifiedRecord>(
@@ -43,7 +45,9 @@ function areRecordsUntouched<Value extends IdentifiedRecord>(
   records: readonly Value[],
   changes: readonly RecordChange<Value>[]
 ): boolean {
-  return changes.every(({ id, after }) => (records.find((record) => record.id === id) ?? null) === after);
+  return changes.every(
+    ({ id, after }) => (records.find((record) => record.id === id) ?? null) === after
+  );
 }
 
 /** False once a later update has edited a changed record or removed a deleted sub-item's parent. */

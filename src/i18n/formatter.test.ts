@@ -19,6 +19,12 @@ test('a shortfall of 1 ml never reads as zero litres', () => {
   expect(litreFormat.shortfall(1, 'volume')).toBe('0.01 L');
 });
 
+test('81 × 0.33 L does not read as a met target of 7.1 gal', () => {
+  expect(gallonFormat.progress(81 * 330, { amount: 27_000, measure: 'volume' })).toBe(
+    '7 of 7.1 gal'
+  );
+});
+
 test('held energy rounds down', () => {
   expect(litreFormat.amount(617_760, 'energy')).toBe('617 kcal');
 });

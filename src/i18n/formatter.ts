@@ -94,7 +94,14 @@ export function createFormatter(t: TFunction, language: Language, unit: VolumeUn
     target: formatTarget,
     progress: (heldAmount, target) => {
       const { measure } = target;
-      const held = formatNumber(roundForDisplay(heldAmount, measure, getHeldRounding(measure)));
+      const roundedHeld = roundForDisplay(heldAmount, measure, getHeldRounding(measure));
+      // An unmet target must not read as met: "7 of 7.1 gal", never "7.1 of 7.1 gal".
+      const looksMet =
+        heldAmount < target.amount &&
+        roundedHeld >= roundForDisplay(target.amount, measure, 'nearest');
+      const held = formatNumber(
+        looksMet ? roundForDisplay(heldAmount, measure, 'down') : roundedHeld
+      );
       return measure === 'days'
         ? t('units.progressDays', { held, count: fromAmount(target.amount) })
         : t('units.progress', { held, target: formatTarget(target) });

@@ -4,6 +4,7 @@ import { EXPIRY_NOTICE_DAYS } from '@/domain/expiry';
 import type { Pack } from '@/domain/item-factory';
 import type { KitEntry, StockReference } from '@/domain/kit-summary';
 import type { Item } from '@/domain/schema';
+import { isExpired, isSinglePiece } from '@/domain/stock';
 
 import { getMemberName } from './household-labels';
 import type { Localizer } from './localizer';
@@ -51,7 +52,7 @@ export function getStockName(
     case 'days':
       return stock.unitSize === 1
         ? t('stock.days')
-        : t('stock.packsOf', { size: t('units.days', { count: stock.unitSize }) });
+        : t('stock.dayPacks', { count: stock.unitSize });
     case 'pieces':
       return stock.unitSize === 1 ? t('stock.pieces') : t('stock.packsOf', { size });
   }
@@ -63,9 +64,22 @@ export function getFullStockName(
   localizer: Localizer
 ): string {
   const entryName = getEntryName(entry, localizer);
-  const isUnnamedPiece = item.name === '' && item.unitKind === 'pcs' && item.unitSize === 1;
+  const isUnnamedPiece = item.name === '' && isSinglePiece(item);
   if (entry.target === null || isUnnamedPiece) return entryName;
   return `${entryName}: ${getStockName(item, entry.target.measure, localizer)}`;
+}
+
+/** "Torch", "First aid kit (expired)": each distinct supply of `stock`, in order. */
+export function listStockNames(
+  stock: readonly StockReference[],
+  today: CalendarDate,
+  localizer: Localizer
+): string[] {
+  const names = stock.map(({ item, entry }) => {
+    const name = getEntryName(entry, localizer);
+    return isExpired(item, today) ? localizer.t('stock.expired', { name }) : name;
+  });
+  return [...new Set(names)];
 }
 
 /** "6 × 1.5 L". Single pieces and single days read as a plain amount: "3", "2 days". */
@@ -76,7 +90,7 @@ export function describePacks(
   { t, format }: Localizer
 ): string {
   const formatDays = (count: number): string => t('units.days', { count });
-  if (pack.unitKind === 'pcs' && pack.unitSize === 1) {
+  if (isSinglePiece(pack)) {
     return measure === 'days' ? formatDays(packCount) : format.number(packCount);
   }
   const size = measure === 'days' ? formatDays(pack.unitSize) : format.packSize(pack);

@@ -6,7 +6,14 @@ import type { Target, TargetTerm } from '@/domain/targets';
 import { describePeople } from './household-labels';
 import type { Localizer } from './localizer';
 
-export type FormulaLine = { label: string; detail?: string; value: string };
+export type FormulaLine = {
+  label: string;
+  /** The calculation behind `value`. */
+  product?: string;
+  /** A remark that the calculation does not need. */
+  detail?: string;
+  value: string;
+};
 
 const SUBJECT_KEYS = {
   people: 'target.people',
@@ -50,8 +57,8 @@ export function describeTarget(
 
   function describeSum(terms: readonly TargetTerm[]): FormulaLine[] {
     const addends = terms.map((term, index) => ({
-      label: t(SUBJECT_KEYS[term.subject]),
-      detail: `${formatCount(term)} × ${formatExact(term.rate)}`,
+      label: t(term.subject === 'petWeight' ? 'household.pets' : SUBJECT_KEYS[term.subject]),
+      product: `${formatCount(term)} × ${formatExact(term.rate)}`,
       value: `${index === 0 ? '' : '+ '}${formatExact(term.subtotal)}`,
     }));
     return [
@@ -75,6 +82,9 @@ export function describeTarget(
 /** The caution that belongs with a target, if there is one. */
 export function getTargetNote(target: Target, coverage: Coverage, { t }: Localizer): string | null {
   if (target.rule === 'water') return coverage.babies > 0 ? t('target.notes.formulaWater') : null;
+  if (target.rule === 'food' && coverage.babies > 0) {
+    return `${t('target.notes.food')}\n${t('target.notes.babyFood')}`;
+  }
   if (target.rule === 'nappies' || target.rule === 'perPerson') return null;
   return t(`target.notes.${target.rule}`);
 }

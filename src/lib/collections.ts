@@ -13,7 +13,10 @@ export function groupBy<Value, Key>(
   return groups;
 }
 
-export function sumBy<Value>(values: readonly Value[], getNumber: (value: Value) => number): number {
+export function sumBy<Value>(
+  values: readonly Value[],
+  getNumber: (value: Value) => number
+): number {
   return values.reduce((sum, value) => sum + getNumber(value), 0);
 }
 

@@ -9,7 +9,9 @@ import {
 } from '@/domain/updates/household';
 import {
   deleteItem,
+  discardStock,
   replaceStock,
+  setAllHidden,
   saveItem,
   setHeldCount,
   setHidden,
@@ -25,6 +27,7 @@ import type { AppStore, UpdateOptions } from './app-store';
 type Action<Input> = (input: Input, options?: UpdateOptions) => boolean;
 
 /** The domain updates that screens may run, bound to `appStore`. */
+// oxlint-disable-next-line typescript/explicit-function-return-type -- `Actions` derives from it.
 export function createActions(appStore: AppStore) {
   function bindUpdate<Input>(update: Update<Input>): Action<Input> {
     return (input, options) => appStore.getState().runUpdate(update, input, options);
@@ -46,6 +49,8 @@ export function createActions(appStore: AppStore) {
     setHeldCount: bindUpdate(setHeldCount),
     setTicked: bindUpdate(setTicked),
     setHidden: bindUpdate(setHidden),
+    setAllHidden: bindUpdate(setAllHidden),
+    discardStock: bindUpdate(discardStock),
     saveItem: bindUpdate(saveItem),
     deleteItem: bindUpdate(deleteItem),
     replaceStock: bindUpdate(replaceStock),

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { setHidden, setTicked } from '@/domain/updates/items';
 
@@ -34,7 +35,7 @@ test('check 2: switching the unit to gallons shows the water target as 7.1 gal',
   await renderApp({ data: createFreeHousehold().getData(), url: '/settings' });
 
   await pressControl('radio', 'US gallons');
-  await pressControl('tab', /^Home/);
+  await pressControl(Platform.OS === 'ios' ? 'button' : 'tab', 'Home');
   await pressButton(/^Home kit/);
 
   expect(screen.getByText('0 of 7.1 gal')).toBeVisible();

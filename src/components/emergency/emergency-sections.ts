@@ -1,13 +1,14 @@
 import type { ListSection } from '@/components/layout/screen-section-list';
 import { KIT_ICONS, type IconComponent } from '@/constants/icons';
 import { getItemIcon } from '@/constants/item-icons';
+import { PLAN_ENTRY_KINDS } from '@/domain/enums';
 import type { StockReference } from '@/domain/kit-summary';
 import { groupStockByLocation } from '@/domain/locations';
 import type { Overview } from '@/domain/overview';
 import { numberMembers } from '@/domain/people';
 import type { PlanEntry } from '@/domain/schema';
 import { getMemberName } from '@/i18n/household-labels';
-import { getEntryName } from '@/i18n/item-labels';
+import { listStockNames } from '@/i18n/item-labels';
 import type { Localizer } from '@/i18n/localizer';
 
 export type EmergencyRecord = { key: string } & (
@@ -15,12 +16,6 @@ export type EmergencyRecord = { key: string } & (
   | { type: 'healthNote'; title: string; description: string }
   | { type: 'location'; title: string; description: string; icon: IconComponent }
 );
-
-const PLAN_SECTIONS = [
-  ['meeting', 'emergency.meetingPoints'],
-  ['contact', 'emergency.contacts'],
-  ['utility', 'emergency.shutoffs'],
-] as const;
 
 function listHealthNotes({ data }: Overview, localizer: Localizer): EmergencyRecord[] {
   return numberMembers(data.members)
@@ -41,11 +36,11 @@ function getLocationIcon([first]: readonly StockReference[]): IconComponent {
 }
 
 function listLocations({ kits, today }: Overview, localizer: Localizer): EmergencyRecord[] {
-  return groupStockByLocation(kits, today).map(({ location, stock }) => ({
+  return groupStockByLocation(kits).map(({ location, stock }) => ({
     key: `location/${location}`,
     type: 'location',
     title: location,
-    description: [...new Set(stock.map(({ entry }) => getEntryName(entry, localizer)))].join(', '),
+    description: listStockNames(stock, today, localizer).join(', '),
     icon: getLocationIcon(stock),
   }));
 }
@@ -56,8 +51,8 @@ export function listEmergencySections(
   localizer: Localizer
 ): ListSection<EmergencyRecord>[] {
   const { t } = localizer;
-  const planSections = PLAN_SECTIONS.map(([kind, titleKey]) => ({
-    title: t(titleKey),
+  const planSections = PLAN_ENTRY_KINDS.map((kind) => ({
+    title: t(`plan.sections.${kind}`),
     records: overview.data.planEntries
       .filter((entry) => entry.kind === kind)
       .map((entry): EmergencyRecord => ({ key: entry.id, type: 'plan', entry })),

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { HouseholdCard } from '@/components/household/household-card';
 import { PremiumGate } from '@/components/layout/premium-gate';
 import { Screen } from '@/components/layout/screen';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -28,16 +29,15 @@ function KitCheck(): ReactNode {
   const nextCheckDate = addCalendarDays(today, KIT_CHECK_INTERVAL_DAYS);
   const expiringStock = listStockExpiringBy(kits, nextCheckDate);
 
-  function finishCheck(): void {
-    markKitsChecked();
-    goBack();
-  }
+  const isCheckedToday = lastCheckAt === today;
+  const date = format.date(nextCheckDate);
 
   const header = (
     <View className="gap-3">
       <View>
-        <Text tone="muted">{t('kitCheck.introduction')}</Text>
-        {lastCheckAt !== null && (
+        {' '}
+        <Text tone="muted">{t('kitCheck.introduction')}</Text>{' '}
+        {lastCheckAt !== null && !isCheckedToday && (
           <Text tone="muted">{t('kitCheck.lastChecked', { date: format.date(lastCheckAt) })}</Text>
         )}
       </View>
@@ -51,10 +51,7 @@ function KitCheck(): ReactNode {
       {expiringStock.length === 0 && (
         <Section title={t('kitCheck.expiring')}>
           <ListCard>
-            <ListRow
-              icon={CircleCheck}
-              title={t('kitCheck.nothingExpires', { date: format.date(nextCheckDate) })}
-            />
+            <ListRow icon={CircleCheck} title={t('kitCheck.nothingExpires', { date })} />
           </ListCard>
         </Section>
       )}
@@ -73,17 +70,27 @@ function KitCheck(): ReactNode {
           )}
         </ListCard>
       </Section>
-      <Text variant="secondary">
-        {t('kitCheck.nextCheck', { date: format.date(nextCheckDate) })}
-      </Text>
+      {!isCheckedToday && <Text variant="secondary">{t('kitCheck.nextCheck', { date })}</Text>}
     </View>
   );
 
+  const action = isCheckedToday ? (
+    <>
+      <Banner
+        isAlert
+        tone="primary"
+        icon={CircleCheck}
+        title={t('kitCheck.checked')}
+        message={t('kitCheck.checkedMessage', { date })}
+      />
+      <Button label={t('common.done')} onPress={goBack} />
+    </>
+  ) : (
+    <Button label={t('kitCheck.markChecked')} onPress={() => markKitsChecked()} />
+  );
+
   return (
-    <Screen
-      title={t('kitCheck.title')}
-      isScrollable={false}
-      footer={<Button label={t('kitCheck.markChecked')} onPress={finishCheck} />}>
+    <Screen title={t('kitCheck.title')} isScrollable={false} footer={action}>
       <DatedStockList
         sections={[{ title: t('kitCheck.expiring'), records: expiringStock }]}
         header={header}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
@@ -18,7 +19,7 @@ import { ExpiryField } from './expiry-field';
 
 type ReplaceSheetProps = {
   stock: StockReference;
-  /** The count that the user tried to set. Defaults to the count of the old stock. */
+  /** The number of packs that the user tried to add. Defaults to the count of the old stock. */
   heldCount?: number;
   onClose: () => void;
 };
@@ -26,7 +27,8 @@ type ReplaceSheetProps = {
 function ReplaceForm({ stock, heldCount, onClose }: ReplaceSheetProps): ReactNode {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { replaceStock } = useActions();
+  const { replaceStock, discardStock } = useActions();
+  const name = getFullStockName(stock, localizer);
   const form = useForm<{ heldCount: string; expiry: CalendarDate | null }>({
     heldCount: String(heldCount ?? Math.max(stock.item.heldCount, 1)),
     expiry: null,
@@ -35,8 +37,13 @@ function ReplaceForm({ stock, heldCount, onClose }: ReplaceSheetProps): ReactNod
   function saveReplacement(): void {
     const fields = form.validate(replacementFormSchema);
     if (!fields) return;
-    const undoMessage = t('expiry.replaced', { name: getFullStockName(stock, localizer) });
+    const undoMessage = t('expiry.replaced', { name });
     replaceStock({ itemId: stock.item.id, ...fields }, { undoMessage });
+    onClose();
+  }
+
+  function removeOldStock(): void {
+    discardStock(stock.item.id, { undoMessage: t('expiry.removed', { name }) });
     onClose();
   }
 
@@ -51,7 +58,11 @@ function ReplaceForm({ stock, heldCount, onClose }: ReplaceSheetProps): ReactNod
         />
       </ListCard>
       <ExpiryField value={form.values.expiry} onChange={(expiry) => form.setValues({ expiry })} />
-      <Button label={t('expiry.replace')} onPress={saveReplacement} />
+      {form.values.expiry === null && <Text variant="secondary">{t('expiry.noDateHint')}</Text>}
+      <View className="gap-3">
+        <Button label={t('expiry.replace')} onPress={saveReplacement} />
+        <Button variant="outline" label={t('expiry.removeOld')} onPress={removeOldStock} />
+      </View>
     </>
   );
 }

@@ -22,7 +22,7 @@ export function AutonomySheet({ homeKit, autonomy, onClose }: AutonomySheetProps
     const measure = TARGET_MEASURES[supply];
     return {
       label: t(`categories.${supply}`),
-      detail: t('autonomy.formula', {
+      product: t('autonomy.formula', {
         held: format.amount(heldAmount, measure),
         daily: format.amount(dailyAmount, measure),
       }),

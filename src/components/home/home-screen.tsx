@@ -7,6 +7,7 @@ import { WhoLeftBanner } from '@/components/household/member-section';
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
 import { APP_NAME } from '@/constants/brand';
+import { isOptionalKit } from '@/domain/enums';
 import { findKit, getNextAction } from '@/domain/overview';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useOverview } from '@/hooks/use-stores';
@@ -40,7 +41,11 @@ export function HomeScreen(): ReactNode {
       />
       <AutonomyCard homeKit={homeKit} />
       <ActionCard action={getNextAction(overview)} homeKit={homeKit} />
-      <KitRings kits={overview.kits} />
+      <KitRings
+        kits={overview.kits.filter(
+          ({ kit, entries }) => entries.length > 0 || !isOptionalKit(kit.type)
+        )}
+      />
       {overview.isCheckDue && getNextAction(overview) !== 'checkDue' && (
         <ActionCard action="checkDue" homeKit={homeKit} />
       )}

@@ -50,7 +50,7 @@ function MemberForm({ member }: { member: Member | null }): ReactNode {
   return (
     <FormScreen title={title} exit={exit} hasErrors={form.hasErrors} onSave={saveMember}>
       <TextField
-        label={t('common.name')}
+        label={t('common.personName')}
         placeholder={t('common.optional')}
         autoCapitalize="words"
         {...form.getFieldProps('name')}

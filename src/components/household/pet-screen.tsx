@@ -38,7 +38,11 @@ function PetForm({ pet }: { pet: Pet | null }): ReactNode {
       exit={exit}
       hasErrors={form.hasErrors}
       onSave={savePet}>
-      <TextField label={t('common.name')} autoCapitalize="words" {...form.getFieldProps('name')} />
+      <TextField
+        label={t('common.personName')}
+        autoCapitalize="words"
+        {...form.getFieldProps('name')}
+      />
       <ChoiceChips
         label={t('household.species')}
         options={PET_SPECIES}

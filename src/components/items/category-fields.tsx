@@ -42,6 +42,11 @@ export function CategoryFields({ form, isBuiltIn }: CategoryFieldsProps): ReactN
           onChange={(unitKind) => form.setValues({ unitKind })}
         />
       )}
+      {form.values.unitKind === 'kcal' && (
+        <Text variant="secondary" className="-mt-2">
+          {t('item.energyHint')}
+        </Text>
+      )}
       {isChoosing && (
         <Sheet title={t('item.category')} onClose={() => setIsChoosing(false)}>
           <ListCard role="radiogroup" aria-label={t('item.category')}>

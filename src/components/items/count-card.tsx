@@ -11,7 +11,7 @@ import type { ItemFormValues } from '@/domain/item-form';
 import { MAX_HELD_COUNT } from '@/domain/limits';
 import { parseInteger } from '@/domain/number-input';
 import { createPackSchema } from '@/domain/pack-form';
-import { calculateStockAmount } from '@/domain/stock';
+import { calculateStockAmount, isSinglePiece } from '@/domain/stock';
 import type { Form } from '@/hooks/use-form';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { describePacks } from '@/i18n/item-labels';
@@ -48,7 +48,7 @@ export function CountCard({ form, storedPack, measure }: CountCardProps): ReactN
   const { values } = form;
   const pack = createPackSchema(values, storedPack).safeParse(values).data;
   const heldCount = parseInteger(values.heldCount);
-  const isSinglePiece = pack?.unitKind === 'pcs' && pack.unitSize === 1;
+
   return (
     <ListCard>
       {measure === null && (
@@ -64,7 +64,7 @@ export function CountCard({ form, storedPack, measure }: CountCardProps): ReactN
         max={MAX_HELD_COUNT}
         {...form.getFieldProps('heldCount')}
       />
-      {measure !== null && pack && heldCount !== null && !isSinglePiece && (
+      {measure !== null && pack && heldCount !== null && !isSinglePiece(pack) && (
         <LiveTotal pack={pack} heldCount={heldCount} measure={measure} />
       )}
     </ListCard>

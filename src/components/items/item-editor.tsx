@@ -17,7 +17,7 @@ import { useForm } from '@/hooks/use-form';
 import { useFormExit } from '@/hooks/use-form-exit';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useActions, useOverview } from '@/hooks/use-stores';
-import { getEntryName } from '@/i18n/item-labels';
+import { getEntryName, getFullStockName } from '@/i18n/item-labels';
 
 import { CategoryFields } from './category-fields';
 import { CountCard } from './count-card';
@@ -56,7 +56,11 @@ export function ItemEditor({ subject }: { subject: ItemSubject }): ReactNode {
       parentItemId: parent?.id ?? null,
       fields,
     };
-    exit.commitAndClose(() => saveItem(draft));
+    const isEmptied = item && entry && item.heldCount > 0 && fields.heldCount === 0;
+    const undoMessage = isEmptied
+      ? t('kits.emptied', { name: getFullStockName({ item, entry }, localizer) })
+      : undefined;
+    exit.commitAndClose(() => saveItem(draft, { undoMessage }));
   }
 
   function submitForm(): void {

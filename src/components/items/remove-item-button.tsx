@@ -18,12 +18,13 @@ export function RemoveItemButton({ item, entry, exit }: RemoveItemButtonProps): 
   const { setHidden, deleteItem } = useActions();
 
   if (item.templateKey !== null) {
-    const undoMessage = t('kits.hidden', { name: getEntryName(entry, localizer) });
+    const name = getEntryName(entry, localizer);
+    const undoMessage = t('kits.hidden', { name });
     return (
       <Button
         variant="outline"
         icon={EyeOff}
-        label={t('item.hide')}
+        label={entry.stock.length > 1 ? t('item.hideSupply', { name }) : t('item.hide')}
         onPress={() =>
           exit.commitAndClose(() => setHidden({ itemId: item.id, hidden: true }, { undoMessage }))
         }

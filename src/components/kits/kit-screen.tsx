@@ -13,11 +13,11 @@ import { ScreenList } from '@/components/layout/screen-list';
 import { Banner } from '@/components/ui/banner';
 import { Button, IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { KIT_TYPES } from '@/domain/enums';
+import { isOptionalKit, KIT_TYPES } from '@/domain/enums';
 import type { KitSummary } from '@/domain/kit-summary';
 import { findKit } from '@/domain/overview';
 import { useLocalizer } from '@/hooks/use-localizer';
-import { useOverview } from '@/hooks/use-stores';
+import { useActions, useOverview } from '@/hooks/use-stores';
 
 import { KitHeader } from './kit-header';
 import { KitRowView } from './kit-row-view';
@@ -28,11 +28,19 @@ function KitDetail({ summary }: { summary: KitSummary }): ReactNode {
   const { t } = useLocalizer();
   const [isFiltered, setIsFiltered] = useState(false);
   const [sheet, setSheet] = useState<KitSheet | null>(null);
+  const { setAllHidden } = useActions();
   const { kit, entries, hiddenEntries, percent } = summary;
   const rows = listKitRows(isFiltered ? entries.filter((entry) => !entry.isSatisfied) : entries);
   const addItem = (): void =>
     router.navigate({ pathname: '/item/new', params: { kitType: kit.type } });
   const completeText = { title: t('kits.completeTitle'), message: t('kits.completeMessage') };
+
+  const title = t(`kits.names.${kit.type}`);
+
+  function hideAllItems(): void {
+    const itemIds = entries.map(({ item }) => item.id);
+    setAllHidden({ itemIds, hidden: true }, { undoMessage: t('kits.hidden', { name: title }) });
+  }
 
   const header = (
     <>
@@ -73,12 +81,15 @@ function KitDetail({ summary }: { summary: KitSummary }): ReactNode {
           onPress={() => setSheet({ type: 'hidden' })}
         />
       )}
+      {isOptionalKit(kit.type) && entries.length > 0 && (
+        <Button variant="ghost" label={t('kits.hideAll')} onPress={hideAllItems} />
+      )}
     </View>
   );
 
   return (
     <Screen
-      title={t(`kits.names.${kit.type}`)}
+      title={title}
       headerAction={
         <IconButton icon={Plus} accessibilityLabel={t('kits.addItem')} onPress={addItem} />
       }

@@ -36,15 +36,22 @@ function ReadinessSheet({ summary, onClose }: KitSheetProps): ReactNode {
 function HiddenItemsSheet({ summary: { hiddenEntries }, onClose }: KitSheetProps): ReactNode {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { setHidden } = useActions();
+  const { setAllHidden } = useActions();
 
-  function unhideItem(itemId: string): void {
-    setHidden({ itemId, hidden: false });
-    if (hiddenEntries.length === 1) onClose();
+  function unhideItems(itemIds: readonly string[]): void {
+    setAllHidden({ itemIds, hidden: false });
+    if (itemIds.length === hiddenEntries.length) onClose();
   }
 
   return (
     <Sheet title={t('kits.hiddenItems', { number: hiddenEntries.length })} onClose={onClose}>
+      {hiddenEntries.length > 1 && (
+        <Button
+          variant="outline"
+          label={t('kits.unhideAll')}
+          onPress={() => unhideItems(hiddenEntries.map(({ item }) => item.id))}
+        />
+      )}
       <ListCard>
         {hiddenEntries.map((entry) => {
           const name = getEntryName(entry, localizer);
@@ -59,7 +66,7 @@ function HiddenItemsSheet({ summary: { hiddenEntries }, onClose }: KitSheetProps
                   size="small"
                   label={t('kits.unhide')}
                   accessibilityLabel={`${t('kits.unhide')}: ${name}`}
-                  onPress={() => unhideItem(entry.item.id)}
+                  onPress={() => unhideItems([entry.item.id])}
                   className="-mr-3 max-w-1/2"
                 />
               }

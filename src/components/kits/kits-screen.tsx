@@ -76,7 +76,7 @@ export function KitsScreen(): ReactNode {
       <ListCard>
         <ListRow
           icon={ShoppingBasket}
-          title={t('home.shoppingList')}
+          title={t('shopping.title')}
           description={
             missingCount > 0 ? t('home.missing', { count: missingCount }) : t('kits.completeTitle')
           }

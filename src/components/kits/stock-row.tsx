@@ -6,7 +6,7 @@ import type { Measure } from '@/domain/amount';
 import { findStock } from '@/domain/kit-summary';
 import { MAX_HELD_COUNT } from '@/domain/limits';
 import type { Item } from '@/domain/schema';
-import { calculateStockAmount, isExpired } from '@/domain/stock';
+import { calculateStockAmount, isExpired, isSinglePiece } from '@/domain/stock';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useStores } from '@/hooks/use-stores';
 import { joinLabels } from '@/i18n/household-labels';
@@ -35,7 +35,7 @@ export const StockRow = memo(function StockRow(props: StockRowProps): ReactNode 
     // Read on demand: a subscription would render every row again after each step.
     const { kits, today } = appStore.getState().overview;
     if (heldCount > item.heldCount && isExpired(item, today)) {
-      openSheet({ type: 'replace', itemId: item.id, heldCount });
+      openSheet({ type: 'replace', itemId: item.id, heldCount: heldCount - item.heldCount });
       return;
     }
     const addedAmount = calculateStockAmount({ ...item, heldCount }) - calculateStockAmount(item);
@@ -48,9 +48,8 @@ export const StockRow = memo(function StockRow(props: StockRowProps): ReactNode 
     actions.setHeldCount({ itemId: item.id, heldCount }, { undoMessage });
   }
 
-  const isSinglePiece = item.unitKind === 'pcs' && item.unitSize === 1;
   const total =
-    item.heldCount > 0 && !isSinglePiece
+    item.heldCount > 0 && !isSinglePiece(item)
       ? format.amount(calculateStockAmount(item), measure)
       : null;
   const packEnergy =

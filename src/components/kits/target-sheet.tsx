@@ -7,9 +7,10 @@ import { Formula } from '@/components/ui/formula';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { KitEntry, KitSummary } from '@/domain/kit-summary';
-import { countPacks } from '@/domain/stock';
+import { findPacksToBuy } from '@/domain/shopping-list';
 import type { Target } from '@/domain/targets';
 import { useLocalizer } from '@/hooks/use-localizer';
+import { useOverview } from '@/hooks/use-stores';
 import { describePacks } from '@/i18n/item-labels';
 import { describeTarget, getTargetNote } from '@/i18n/target-labels';
 
@@ -27,7 +28,7 @@ export function TargetSheet({ summary, entry, target, onClose }: TargetSheetProp
   const { coverage, kit } = summary;
   const amount = format.target(target);
   const note = getTargetNote(target, coverage, localizer);
-  const packCount = countPacks(entry.missingAmount, entry.item);
+  const purchase = findPacksToBuy(useOverview().kits, entry.item.id);
   return (
     <Sheet title={t('target.title', { amount })} onClose={onClose}>
       <Formula
@@ -37,10 +38,15 @@ export function TargetSheet({ summary, entry, target, onClose }: TargetSheetProp
       <Banner
         tone="muted"
         message={t('target.held', { amount: format.amount(entry.heldAmount, target.measure) })}>
-        {packCount > 0 && (
+        {purchase && (
           <Text variant="secondary" tone="default" weight="semibold">
             {t('target.toBuy', {
-              packs: describePacks(packCount, entry.item, target.measure, localizer),
+              packs: describePacks(
+                purchase.packCount,
+                purchase.packItem,
+                target.measure,
+                localizer
+              ),
             })}
           </Text>
         )}

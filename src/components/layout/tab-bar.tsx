@@ -5,7 +5,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -19,6 +19,9 @@ const TABS = [
   { routeName: 'plan', labelKey: 'tabs.plan', icon: ClipboardList },
   { routeName: 'settings', labelKey: 'tabs.settings', icon: Settings },
 ] as const;
+
+// iOS has no trait for a tab, so VoiceOver would not announce one as a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useLocalizer();
@@ -38,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Pressable
             key={routeName}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={t(labelKey)}
             aria-selected={isActive}
             // Five labels cannot grow with the system text size; iOS magnifies one on a long press.

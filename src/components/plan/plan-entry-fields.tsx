@@ -27,7 +27,7 @@ export function PlanEntryFields({ kind, form }: PlanEntryFieldsProps): ReactNode
         />
       )}
       <TextField
-        label={t('common.name')}
+        label={t(kind === 'contact' ? 'common.personName' : 'common.name')}
         placeholder={isLabelRequired(utilityKind) ? meetingPlaceholder : t('common.optional')}
         autoCapitalize={kind === 'contact' ? 'words' : 'sentences'}
         {...form.getFieldProps('label')}

@@ -22,7 +22,7 @@ export function PremiumSection(): ReactNode {
         ) : (
           <ListRow
             icon={LockOpen}
-            title={t('premiumSettings.unlock')}
+            title={t('locked.unlock')}
             description={t(isPending ? 'paywall.pending' : 'paywall.subtitle')}
             isTitleStrong
             onPress={openPaywall}

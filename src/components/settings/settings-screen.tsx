@@ -45,7 +45,7 @@ export function SettingsScreen(): ReactNode {
       <WaterSettings />
       <PremiumSection />
       <ReminderSection />
-      <Section title={t('export.action')}>
+      <Section title={t('export.section')}>
         <ListCard>
           <ListRow
             icon={Printer}

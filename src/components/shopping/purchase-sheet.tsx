@@ -48,7 +48,7 @@ function ShareRow({ field, onChangeText }: ShareRowProps): ReactNode {
       <SwitchRow
         title={title}
         value={field.packCount > 0}
-        onChange={(isBought) => onChangeText(isBought ? '1' : '0')}
+        onChange={(isBought) => onChangeText(String(isBought ? field.share.packCount : 0))}
       />
     );
   }

@@ -14,7 +14,7 @@ type FormulaProps = { lines: readonly FormulaLine[]; result: FormulaLine };
 export function Formula({ lines, result }: FormulaProps): ReactNode {
   return (
     <View className="gap-3">
-      {lines.map(({ label, detail, value }) => (
+      {lines.map(({ label, product, detail = product, value }) => (
         <View key={label} accessible className={LINE_CLASSES}>
           <View className="min-w-1/2 flex-1">
             <Text>{label}</Text>

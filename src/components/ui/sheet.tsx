@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { usePathname } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { createContext, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
@@ -69,10 +70,18 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   useOpenSheetRegistration();
   useAnnouncement(title);
 
+  // A tapped reminder can open another screen, which would otherwise appear beneath this sheet.
+  const pathname = usePathname();
+  const [ownerPathname] = useState(pathname);
+  useEffect(() => {
+    if (pathname !== ownerPathname) requestClose();
+  }, [pathname, ownerPathname]);
+
   useEffect(() => {
     isMountedRef.current = true;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;
@@ -80,6 +89,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     return () => {
       isMountedRef.current = false;
       subscription.remove();
+      // The library leaves a sheet on screen that is unmounted before it starts to slide in.
+      modal?.dismiss();
     };
   }, []);
 

@@ -11,7 +11,7 @@ type StepperProps = StepperLayoutProps & { value: number; onChange: (value: numb
  * A stepper for a stored number. Steps apply at once. Typed text applies when typing ends, so that
  * "31" is refused whole and never applied as "3".
  */
-export function Stepper({ value, onChange, ...layout }: StepperProps): ReactNode {
+export function Stepper({ value, onChange, onPressTitle, ...layout }: StepperProps): ReactNode {
   const [draft, setDraft] = useState<string | null>(null);
   const [error, setError] = useState<FieldError>();
 
@@ -49,6 +49,14 @@ export function Stepper({ value, onChange, ...layout }: StepperProps): ReactNode
       }}
       onStep={applyValue}
       onBlur={commitDraft}
+      onPressTitle={
+        onPressTitle &&
+        (() => {
+          // A tap does not end the typing, and the next screen must read the typed number.
+          commitDraft();
+          onPressTitle();
+        })
+      }
     />
   );
 }

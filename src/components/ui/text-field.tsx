@@ -21,7 +21,7 @@ type InputProps = TextInputProps & {
 
 /** A bare text input in the app's type. */
 export function Input({ weight = 'regular', className, ...props }: InputProps): ReactNode {
-  const { language } = useLocalizer();
+  const { t, language } = useLocalizer();
   return (
     <TextInput
       // A size without a line height: iOS misplaces single-line input text that has one.
@@ -31,6 +31,8 @@ export function Input({ weight = 'regular', className, ...props }: InputProps): 
       cursorColorClassName="accent-primary"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       returnKeyType={props.multiline ? 'default' : 'done'}
+      // Titles the bar that iOS adds above a keypad, which is otherwise always in English.
+      inputAccessoryViewButtonLabel={t('common.done')}
       {...props}
     />
   );

@@ -54,7 +54,7 @@ export function syncGeneratedItems(data: AppData, { createId }: UpdateContext): 
   return { ...data, items: [...keptItems, ...addedItems] };
 }
 
-/** True when removing the source, or only its special need `needName`, would discard stock. */
+/** True when removing the source, or only its special need `needName`, would discard anything recorded. */
 export function hasSourceStock(data: AppData, sourceId: string, needName?: string): boolean {
   const generatedIds = new Set(
     data.items
@@ -65,5 +65,9 @@ export function hasSourceStock(data: AppData, sourceId: string, needName?: strin
       )
       .map((item) => item.id)
   );
-  return data.items.some((item) => generatedIds.has(item.parentItemId ?? item.id) && isHeld(item));
+  return data.items.some(
+    (item) =>
+      generatedIds.has(item.parentItemId ?? item.id) &&
+      (isHeld(item) || Boolean(item.location || item.note || item.expiry))
+  );
 }

@@ -27,6 +27,25 @@ export const deleteItem: Update<string> = (data, itemId) => ({
   items: data.items.filter((item) => item.id !== itemId || item.templateKey !== null),
 });
 
+export const setAllHidden: Update<{ itemIds: readonly string[]; hidden: boolean }> = (
+  data,
+  { itemIds, hidden }
+) => {
+  const changedIds = new Set(itemIds);
+  return {
+    ...data,
+    items: data.items.map((item) => (changedIds.has(item.id) ? { ...item, hidden } : item)),
+  };
+};
+
+/** Removes old stock with its date: a sub-item is deleted, and any other item is emptied. */
+export const discardStock: Update<string> = (data, itemId, context) => {
+  const isSubItem = data.items.some((item) => item.id === itemId && item.parentItemId !== null);
+  return isSubItem
+    ? deleteItem(data, itemId, context)
+    : patchItem(data, itemId, { heldCount: 0, ticked: false, expiry: null });
+};
+
 export type Replacement = { itemId: string; heldCount: number; expiry: CalendarDate | null };
 
 /** Records new stock in place of the item's old stock, with the new stock's own date. */

@@ -47,10 +47,13 @@ export const countAllMembers: Update<void> = (data) =>
 export function addMissingMembers(data: AppData, { createId }: UpdateContext): AppData {
   const addedMembers = PERSON_CATEGORIES.flatMap((category) => {
     const length = data.household[COUNT_FIELDS[category]] - countMembers(data.members, category);
-    return Array.from(
-      { length },
-      (): Member => ({ id: createId(), name: '', category, specialNeeds: [], healthNote: '' })
-    );
+    return Array.from({ length }, (): Member => ({
+      id: createId(),
+      name: '',
+      category,
+      specialNeeds: [],
+      healthNote: '',
+    }));
   });
   return { ...data, members: [...data.members, ...addedMembers] };
 }

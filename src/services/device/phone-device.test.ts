@@ -11,7 +11,9 @@ jest.mock('expo-haptics', () => ({
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'gsw-CH' }, { languageTag: 'fr-FR' }],
 }));
-jest.mock('react-native', () => ({ Linking: { openURL: jest.fn(), openSettings: jest.fn() } }));
+jest.mock('react-native', () => ({
+  Linking: { openURL: jest.fn(), canOpenURL: jest.fn(), openSettings: jest.fn() },
+}));
 
 const device = createPhoneDevice();
 
@@ -43,8 +45,16 @@ test('opens the dialler with a tel: URL', async () => {
 
 test('resolves false when no app handles tel: URLs', async () => {
   jest.mocked(Linking.openURL).mockRejectedValue(new Error('Unable to open URL'));
+  jest.mocked(Linking.canOpenURL).mockResolvedValue(false);
 
   await expect(device.openDialler('112')).resolves.toBe(false);
+});
+
+test('resolves true when the user cancels the call prompt', async () => {
+  jest.mocked(Linking.openURL).mockRejectedValue(new Error('Unable to open URL'));
+  jest.mocked(Linking.canOpenURL).mockResolvedValue(true);
+
+  await expect(device.openDialler('112')).resolves.toBe(true);
 });
 
 test('opens nothing for a number with no digit', async () => {

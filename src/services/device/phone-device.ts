@@ -24,7 +24,8 @@ export function createPhoneDevice(): Device {
         await Linking.openURL(url);
         return true;
       } catch {
-        return false;
+        // iOS may also reject when the user cancels its call prompt.
+        return Linking.canOpenURL(url).catch(() => false);
       }
     },
 

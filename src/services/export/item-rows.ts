@@ -56,7 +56,11 @@ function renderExpiry(item: Item, { today, localizer: { t, format } }: RowContex
 function describeFormula(target: Target, { coverage, localizer }: RowContext): string {
   if (target.terms.length === 0) return '';
   const lines = describeTarget(target, coverage, localizer);
-  const formula = joinLabels(lines.map(({ label, value }) => `${label} ${value}`));
+  const formula = joinLabels(
+    lines.map(({ label, product, value }) =>
+      product ? `${label} (${product}) ${value}` : `${label} ${value}`
+    )
+  );
   const note = getTargetNote(target, coverage, localizer);
   return note ? `${formula}\n${note}` : formula;
 }

@@ -1,6 +1,6 @@
-import { groupStockByLocation, type LocationGroup } from '@/domain/locations';
+import { groupStockByLocation } from '@/domain/locations';
 import type { Overview } from '@/domain/overview';
-import { getEntryName } from '@/i18n/item-labels';
+import { listStockNames } from '@/i18n/item-labels';
 import type { Localizer } from '@/i18n/localizer';
 
 import { html, type Html } from './html';
@@ -13,8 +13,7 @@ const MAX_NAMES_PER_LOCATION = 5;
 /** Ruled space in an empty section, for filling in by hand. */
 const BLANK_ROW: LabelledRow = { label: '', value: '\n', detail: '' };
 
-function createLocationRow({ location, stock }: LocationGroup, localizer: Localizer): LabelledRow {
-  const names = [...new Set(stock.map(({ entry }) => getEntryName(entry, localizer)))];
+function createLocationRow(location: string, names: readonly string[]): LabelledRow {
   const listedNames = names.slice(0, MAX_NAMES_PER_LOCATION).join(', ');
   const value = names.length > MAX_NAMES_PER_LOCATION ? `${listedNames}, …` : listedNames;
   return { label: location, value, detail: '' };
@@ -31,8 +30,10 @@ export function renderSummaryPage({ data, kits, today }: Overview, localizer: Lo
         .map((entry) => createPlanRow(entry, localizer)),
     })),
     {
-      title: t('pdf.locations'),
-      rows: groupStockByLocation(kits, today).map((group) => createLocationRow(group, localizer)),
+      title: t('emergency.locations'),
+      rows: groupStockByLocation(kits).map(({ location, stock }) =>
+        createLocationRow(location, listStockNames(stock, today, localizer))
+      ),
     },
   ];
   const fittedSections = fitRowsToPage(

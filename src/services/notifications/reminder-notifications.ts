@@ -1,5 +1,6 @@
 import { startOfDay } from 'date-fns/startOfDay';
 
+import { getTemplate } from '@/domain/item-templates';
 import { findStock } from '@/domain/kit-summary';
 import type { Overview } from '@/domain/overview';
 import { calculateReminderSchedule } from '@/domain/reminder-schedule';
@@ -21,9 +22,10 @@ function describeReminder(
 ): Pick<LocalNotification, 'title' | 'body'> {
   const { t, format } = localizer;
   const stock = itemId === null ? null : findStock(overview.kits, itemId);
-  if (!stock) return { title: t('reminders.checkTitle'), body: t('reminders.checkBody') };
-  // A notification shows on the lock screen. Treatments and special needs are in this category too.
-  const isPrivate = stock.entry.item.category === 'medication';
+  if (!stock) return { title: t('home.checkDue'), body: t('reminders.checkBody') };
+  // A notification shows on the lock screen. The template counts too, as the category can be edited.
+  const { item } = stock.entry;
+  const isPrivate = item.category === 'medication' || getTemplate(item)?.category === 'medication';
   return {
     title: isPrivate
       ? t('reminders.privateExpiryTitle')
