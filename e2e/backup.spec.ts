@@ -10,7 +10,7 @@ async function loadBackupFromOnboarding(page: Page, archive: Buffer) {
   await page.getByRole('button', { name: 'I have a backup file' }).click();
   await chooseBackupFile(page, archive);
   await page.getByRole('button', { name: 'Load this backup' }).click();
-  await page.getByRole('button', { name: 'Go to Home' }).click();
+  await page.getByRole('button', { name: 'Go to the Home screen' }).click();
 }
 
 async function saveBackup(page: Page) {

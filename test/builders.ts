@@ -7,7 +7,7 @@ import type { AppData } from '@/domain/schema';
 import { createShoppingList } from '@/domain/shopping-list';
 import { markLineBought } from '@/domain/updates/shopping';
 
-import { createDataEditor, type DataEditor } from '../dev/samples/data-editor';
+import { createBottlePack, createDataEditor, type DataEditor } from '../dev/samples/data-editor';
 import { onboardHousehold } from '../dev/samples/family-sample';
 import { buyPremium } from '../dev/samples/premium-sample';
 
@@ -48,6 +48,14 @@ export function openHousehold(data?: AppData): TestHousehold {
 export function createFreeHousehold(): TestHousehold {
   const household = openHousehold();
   onboardHousehold(household);
+  return household;
+}
+
+/** Holds 10 of 27 L: 4 × 1.5 L and 2 × 2 L. */
+export function createHouseholdWithTenLitres(): TestHousehold {
+  const household = createFreeHousehold();
+  household.editItem('home', 'water', { heldCount: 4 });
+  household.addItem('home', { ...createBottlePack(2), heldCount: 2 });
   return household;
 }
 

@@ -92,7 +92,7 @@ describe('backup', () => {
   test('onboarding loads a backup and leads to Home', async () => {
     const app = await pickPremiumBackup();
     await pressButton('Load this backup');
-    await pressButton('Go to Home');
+    await pressButton('Go to the Home screen');
     expect(app.getPathname()).toBe('/');
     expect((await app.readStoredData())?.items).toEqual(premiumData.items);
   });
@@ -108,7 +108,7 @@ describe('backup', () => {
     await pressButton('Load this backup');
     expect(await app.readStoredData()).toEqual(familyData);
     await pressButton('Replace my data');
-    await pressButton('Go to Home');
+    await pressButton('Go to the Home screen');
     expect(app.getPathname()).toBe('/');
     expect((await app.readStoredData())?.items).toEqual(premiumData.items);
   });

@@ -44,17 +44,30 @@ function createEntry(
   coverage: Coverage,
   today: CalendarDate
 ): KitEntry {
-  const stock = [item, ...subItems];
   const rule = getTemplate(item)?.targetRule;
-  const target = rule ? calculateTarget(rule, coverage, item.sourceId) : null;
+  if (!rule) {
+    const isSatisfied = item.ticked && !isExpired(item, today);
+    return {
+      item,
+      source,
+      stock: [item],
+      target: null,
+      heldAmount: 0,
+      expiredAmount: 0,
+      missingAmount: 0,
+      isSatisfied,
+    };
+  }
+  const stock = [item, ...subItems];
+  const target = calculateTarget(rule, coverage, item.sourceId);
   let heldAmount = 0;
   let expiredAmount = 0;
-  for (const stockItem of target ? stock : []) {
+  for (const stockItem of stock) {
     if (isExpired(stockItem, today)) expiredAmount += calculateStockAmount(stockItem);
     else heldAmount += calculateStockAmount(stockItem);
   }
-  const missingAmount = target ? Math.max(0, target.amount - heldAmount) : 0;
-  const isSatisfied = target ? missingAmount === 0 : item.ticked && !isExpired(item, today);
+  const missingAmount = Math.max(0, target.amount - heldAmount);
+  const isSatisfied = missingAmount === 0;
   return { item, source, stock, target, heldAmount, expiredAmount, missingAmount, isSatisfied };
 }
 

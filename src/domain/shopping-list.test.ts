@@ -4,6 +4,7 @@ import { createBottlePack } from '../../dev/samples/data-editor';
 import { appDataArbitrary, PROPERTY_OPTIONS } from '../../test/arbitraries';
 import {
   createFreeHousehold,
+  createHouseholdWithTenLitres,
   createPremiumHousehold,
   openHousehold,
   requireValue,
@@ -26,13 +27,6 @@ function listLines(household: TestHousehold, templateKey: string | null) {
 
 function getWaterLine(household: TestHousehold) {
   return requireValue(listLines(household, 'water')[0]);
-}
-
-function createHouseholdWithTenLitres() {
-  const household = createFreeHousehold();
-  household.editItem('home', 'water', { heldCount: 4 });
-  household.addItem('home', { ...createBottlePack(2), heldCount: 2 });
-  return household;
 }
 
 test('holding 10 of 27 L gives 12 × 1.5 L', () => {

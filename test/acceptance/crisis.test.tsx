@@ -120,7 +120,8 @@ describe('the Emergency screen', () => {
     expect(listHeadings().slice(2)).toEqual([
       'Meeting points',
       'Contacts',
-      'Shutoffs',
+      'Utility shutoffs',
+      'Important numbers',
       'Health notes',
       'Where things are',
       'More advice',

@@ -26,9 +26,9 @@ test('check 7: 30 days gives 270 L, and 31 is rejected', async () => {
     data: createPremiumHousehold().getData(),
     url: '/household',
   });
-  enterText('Days to prepare for', '30');
+  enterText('Days to cover', '30');
   expect(screen.getByText('270 L')).toBeOnTheScreen();
-  enterText('Days to prepare for', '31');
+  enterText('Days to cover', '31');
   expect(screen.getByText('Enter 30 or less.')).toBeOnTheScreen();
   expect((await readStoredData())?.household.durationDays).toBe(30);
 });

@@ -1,13 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createBottlePack } from '../../dev/samples/data-editor';
-import { buyEverything, createFreeHousehold, NOW, openHousehold, requireValue } from '../builders';
+import {
+  buyEverything,
+  createFreeHousehold,
+  createHouseholdWithTenLitres,
+  NOW,
+  openHousehold,
+  requireValue,
+} from '../builders';
 import { pressButton, pressControl } from '../interactions';
 import { renderApp } from '../render-app';
 
 async function renderShoppingList(url = '/shopping') {
-  const household = createFreeHousehold();
-  household.addItem('home', { ...createBottlePack(5), heldCount: 2 });
+  const household = createHouseholdWithTenLitres();
   const app = await renderApp({ data: household.getData(), url, now: NOW });
   const readHeldWater = async () => {
     const { getEntry } = openHousehold(requireValue(await app.readStoredData()));

@@ -10,7 +10,7 @@ import { useLocalizer } from '@/hooks/use-localizer';
 import { getEntryName, getFullStockName } from '@/i18n/item-labels';
 import type { Localizer } from '@/i18n/localizer';
 
-import type { CardRow, KitRow, KitSheet } from './kit-rows';
+import type { CardRowContent, KitRow, KitSheet } from './kit-rows';
 import { StockRow } from './stock-row';
 import { TargetRow } from './target-row';
 import { TickRow } from './tick-row';
@@ -43,7 +43,7 @@ type RowOptions = { isFiltered: boolean; openSheet: (sheet: KitSheet) => void };
 
 // Rows take primitives and stored items only. Entries are derived anew after every change, and
 // passing one would render every visible row again.
-function renderCardRow(row: CardRow, options: RowOptions, localizer: Localizer): ReactNode {
+function renderCardRow(row: CardRowContent, options: RowOptions, localizer: Localizer): ReactNode {
   const { format } = localizer;
   const { entry } = row;
   const name = getEntryName(entry, localizer);
@@ -86,7 +86,7 @@ export function KitRowView({ row, ...options }: RowOptions & { row: KitRow }): R
   return (
     <View className={row.isLast ? 'pb-3' : undefined}>
       <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
-        {renderCardRow(row, options, localizer)}
+        {renderCardRow(row.content, options, localizer)}
       </CardSegment>
     </View>
   );

@@ -4,15 +4,15 @@ import type { Item } from '@/domain/schema';
 import type { Target } from '@/domain/targets';
 import { groupBy } from '@/lib/collections';
 
-type CardRowContent =
+export type CardRowContent =
   | { type: 'target'; entry: KitEntry; target: Target }
   | { type: 'stock'; entry: KitEntry; target: Target; item: Item }
   | { type: 'addStock'; entry: KitEntry; target: Target }
   | { type: 'tick'; entry: KitEntry };
 
-export type CardRow = CardRowContent & { isFirst: boolean; isLast: boolean };
-
-export type KitRow = CardRow | { type: 'category'; category: ItemCategory };
+export type KitRow =
+  | { type: 'category'; category: ItemCategory }
+  | { type: 'card'; content: CardRowContent; isFirst: boolean; isLast: boolean };
 
 /** The sheet that the kit screen shows. */
 export type KitSheet =
@@ -21,9 +21,10 @@ export type KitSheet =
   | { type: 'target'; itemId: string }
   | { type: 'replace'; itemId: string; heldCount?: number };
 
-function toCard(rows: readonly CardRowContent[]): CardRow[] {
-  return rows.map((row, index) => ({
-    ...row,
+function toCard(rows: readonly CardRowContent[]): KitRow[] {
+  return rows.map((content, index) => ({
+    type: 'card',
+    content,
     isFirst: index === 0,
     isLast: index === rows.length - 1,
   }));
@@ -53,5 +54,10 @@ export function listKitRows(entries: readonly KitEntry[]): KitRow[] {
 
 export function getKitRowKey(row: KitRow): string {
   if (row.type === 'category') return row.category;
-  return `${row.type}/${row.type === 'stock' ? row.item.id : row.entry.item.id}`;
+  const { content } = row;
+  return `${content.type}/${content.type === 'stock' ? content.item.id : content.entry.item.id}`;
+}
+
+export function getKitRowType(row: KitRow): string {
+  return row.type === 'card' ? row.content.type : row.type;
 }

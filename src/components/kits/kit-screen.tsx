@@ -21,7 +21,7 @@ import { useActions, useOverview } from '@/hooks/use-stores';
 
 import { KitHeader } from './kit-header';
 import { KitRowView } from './kit-row-view';
-import { getKitRowKey, listKitRows, type KitSheet } from './kit-rows';
+import { getKitRowKey, getKitRowType, listKitRows, type KitSheet } from './kit-rows';
 import { KitSheets } from './kit-sheets';
 
 function KitDetail({ summary }: { summary: KitSummary }): ReactNode {
@@ -97,7 +97,7 @@ function KitDetail({ summary }: { summary: KitSummary }): ReactNode {
       <ScreenList
         data={rows}
         keyExtractor={getKitRowKey}
-        getItemType={(row) => row.type}
+        getItemType={getKitRowType}
         renderItem={({ item }) => (
           <KitRowView row={item} isFiltered={isFiltered} openSheet={setSheet} />
         )}

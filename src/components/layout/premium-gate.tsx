@@ -37,14 +37,20 @@ export function PremiumGate({
 }
 
 /** Takes the place of premium controls on a free screen. */
-export function LockedCard({ description }: { description: string }): ReactNode {
+export function LockedCard({
+  title,
+  description,
+}: {
+  title?: string;
+  description: string;
+}): ReactNode {
   const { t } = useLocalizer();
   return (
     <ListCard>
       <ListRow
         icon={Lock}
         iconTone="muted"
-        title={t('locked.unlock')}
+        title={title ?? t('locked.unlock')}
         description={description}
         onPress={openPaywall}
       />

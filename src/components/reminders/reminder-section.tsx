@@ -48,7 +48,11 @@ export function ReminderSection(): ReactNode {
   const isPremium = useIsPremium();
   return (
     <Section title={t('reminders.title')}>
-      {isPremium ? <ReminderSettings /> : <LockedCard description={t('locked.expiry')} />}
+      {isPremium ? (
+        <ReminderSettings />
+      ) : (
+        <LockedCard title={t('reminders.toggle')} description={t('locked.expiry')} />
+      )}
     </Section>
   );
 }

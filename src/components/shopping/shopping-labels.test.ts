@@ -2,12 +2,11 @@ import { createShoppingList } from '@/domain/shopping-list';
 import { saveTreatment } from '@/domain/updates/household';
 import { createLocalizer } from '@/i18n/localizer';
 
-import { createBottlePack, createPresetPack } from '../../../dev/samples/data-editor';
-import { createFreeHousehold } from '../../../test/builders';
+import { createPresetPack } from '../../../dev/samples/data-editor';
+import { createHouseholdWithTenLitres } from '../../../test/builders';
 import { formatShoppingText } from './shopping-labels';
 
-const household = createFreeHousehold();
-household.addItem('home', { ...createBottlePack(5), heldCount: 2 });
+const household = createHouseholdWithTenLitres();
 household.editItem('home', 'food', { ...createPresetPack('nuts'), heldCount: 14 });
 household.runUpdate(saveTreatment, { id: null, name: '<Insulin> & pens' });
 const textLines = formatShoppingText(
