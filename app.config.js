@@ -1,4 +1,4 @@
-const { existsSync } = require('node:fs');
+const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
 const { version } = require('./package.json');
@@ -7,12 +7,9 @@ const APP_ID = 'app.tideover';
 const MOSS = '#44583A';
 const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
 
-// prettier-ignore
-const SUPPORTED_LOCALES = [
-  'be', 'bg', 'bs', 'ca', 'cs', 'da', 'de', 'el', 'en', 'es', 'et', 'eu', 'fi', 'fr',
-  'ga', 'gl', 'hr', 'hu', 'hy', 'is', 'it', 'ka', 'lb', 'lt', 'lv', 'mk', 'mt', 'nb',
-  'nl', 'pl', 'pt-PT', 'ro', 'ru', 'sk', 'sl', 'sq', 'sr', 'sv', 'tr', 'uk',
-];
+const SUPPORTED_LOCALES = readdirSync(LOCALES_DIRECTORY, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map((entry) => entry.name);
 
 // iOS finds a font by the PostScript name in its file, so Android registers the same names.
 const FONTS = [
@@ -45,9 +42,6 @@ function createLocaleEntry(tag) {
   return [tag, { ios }];
 }
 
-const translatedTags = SUPPORTED_LOCALES.filter((tag) =>
-  existsSync(path.join(LOCALES_DIRECTORY, tag, 'app.json'))
-);
 const englishPermissionTexts = readPermissionTexts('en');
 
 /** @type {import('expo/config').ExpoConfig} */
@@ -62,7 +56,7 @@ module.exports = {
   icon: './assets/icon.png',
   primaryColor: MOSS,
   experiments: { reactCompiler: true },
-  locales: Object.fromEntries(translatedTags.map(createLocaleEntry)),
+  locales: Object.fromEntries(SUPPORTED_LOCALES.map(createLocaleEntry)),
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: '1',

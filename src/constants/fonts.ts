@@ -2,6 +2,10 @@ import type { Language } from '@/domain/languages';
 
 export type FontWeight = 'regular' | 'semibold';
 
+export const MAX_FONT_SCALE = 2;
+// A title is already large: at this scale it is still larger than body text at 200%.
+export const MAX_TITLE_FONT_SCALE = 1.3;
+
 // Inter covers Latin, Greek and Cyrillic.
 const FAMILIES: Partial<Record<Language, string>> = {
   hy: 'NotoSansArmenian',

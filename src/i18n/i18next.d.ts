@@ -1,4 +1,4 @@
-import type { englishMessages } from './locale-loaders';
+import type englishMessages from './locales/en/app.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

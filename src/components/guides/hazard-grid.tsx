@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Icon, IconTile } from '@/components/ui/icon';
-import { MAX_FONT_SCALE, Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
+import { useLongestWordWidth } from '@/hooks/use-longest-word-width';
 import { mergeClasses } from '@/lib/class-names';
 
 import { openGuide, useGuides } from './use-guides';
 
-// In points. The character width is a generous average for semibold secondary text.
-const CHARACTER_WIDTH = 8.4;
+// In points.
 const WIDTH_OUTSIDE_TILES = 40;
 const TILE_PADDING_WIDTH = 22;
 const ICON_TILE_WIDTH = 50;
@@ -17,14 +17,8 @@ type GridLayout = 'iconBeside' | 'iconAbove' | 'singleColumn';
 
 /** The most compact layout in which no word of `titles` breaks, in any language or text size. */
 function useGridLayout(titles: readonly string[]): GridLayout {
-  const { width, fontScale } = useWindowDimensions();
-  const maxWordLength = Math.max(
-    ...titles
-      .join(' ')
-      .split(' ')
-      .map((word) => word.length)
-  );
-  const wordWidth = maxWordLength * CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const { width } = useWindowDimensions();
+  const wordWidth = useLongestWordWidth(titles, 'secondary');
   const contentWidth = (width - WIDTH_OUTSIDE_TILES) / 2 - TILE_PADDING_WIDTH;
   if (wordWidth + ICON_TILE_WIDTH <= contentWidth) return 'iconBeside';
   return wordWidth <= contentWidth ? 'iconAbove' : 'singleColumn';

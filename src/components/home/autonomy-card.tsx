@@ -7,7 +7,8 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { ProgressArc } from '@/components/ui/progress-arc';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { MAX_TITLE_FONT_SCALE, Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
+import { MAX_TITLE_FONT_SCALE } from '@/constants/fonts';
 import { CATEGORY_ICONS } from '@/constants/icons';
 import {
   GAUGE_SUPPLIES,

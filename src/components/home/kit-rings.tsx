@@ -1,39 +1,51 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Ring } from '@/components/ui/ring';
 import { Text } from '@/components/ui/text';
 import type { KitSummary } from '@/domain/kit-summary';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLocalizer } from '@/hooks/use-localizer';
+import { useLongestWordWidth } from '@/hooks/use-longest-word-width';
 import { mergeClasses } from '@/lib/class-names';
+
+// In points: the screen's padding, the gap, and the padding of two cards.
+const WIDTH_OUTSIDE_NAMES = 80;
 
 export function KitRings({ kits }: { kits: readonly KitSummary[] }): ReactNode {
   const { t, format } = useLocalizer();
   const isLargeText = useIsLargeText();
+  const names = kits.map(({ kit }) => t(`kits.names.${kit.type}`));
+  const columnWidth = (useWindowDimensions().width - WIDTH_OUTSIDE_NAMES) / 2;
+  const hasTwoColumns = useLongestWordWidth(names, 'body') <= columnWidth && !isLargeText;
+  // A long name gets a full-width row, with the ring beside it unless the text is enlarged.
+  const isRingBeside = !hasTwoColumns && !isLargeText;
+  const textClasses = isRingBeside ? undefined : 'max-w-full text-center';
   return (
     <View className="flex-row flex-wrap gap-3">
-      {kits.map(({ kit, percent, satisfiedCount, entries }) => {
-        const name = t(`kits.names.${kit.type}`);
+      {kits.map(({ kit, percent, satisfiedCount, entries }, index) => {
         const readyCount = t('kits.readyCount', { ready: satisfiedCount, total: entries.length });
         return (
           <Pressable
             key={kit.id}
             role="button"
-            aria-label={`${name}, ${format.percent(percent)}, ${readyCount}`}
+            aria-label={`${names[index]}, ${format.percent(percent)}, ${readyCount}`}
             onPress={() => router.navigate(`/kit/${kit.type}`)}
             className={mergeClasses(
-              'border-border bg-card grow items-center rounded-xl border px-2 py-3.5 active:opacity-70',
-              isLargeText ? 'w-full' : 'w-2/5'
+              'border-border bg-card grow items-center rounded-xl border py-3.5 active:opacity-70',
+              hasTwoColumns ? 'w-2/5' : 'w-full',
+              isRingBeside ? 'flex-row gap-3 px-3.5' : 'gap-2 px-2'
             )}>
-            <Ring percent={percent} size="large" />
-            <Text weight="semibold" className="max-w-full pt-2 text-center">
-              {name}
-            </Text>
-            <Text variant="secondary" className="max-w-full text-center">
-              {readyCount}
-            </Text>
+            <Ring percent={percent} size={isRingBeside ? 'small' : 'large'} />
+            <View className={isRingBeside ? 'flex-1' : 'w-full items-center'}>
+              <Text weight="semibold" className={textClasses}>
+                {names[index]}
+              </Text>
+              <Text variant="secondary" className={textClasses}>
+                {readyCount}
+              </Text>
+            </View>
           </Pressable>
         );
       })}

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '@/components/ui/card';
 import { Stepper } from '@/components/ui/stepper';
+import { useStepperLayout } from '@/components/ui/use-stepper-layout';
 import { PERSON_ICONS } from '@/constants/icons';
-import { PERSON_CATEGORIES } from '@/domain/enums';
+import { PERSON_CATEGORIES, type PersonCategory } from '@/domain/enums';
 import { RECORD_LIMITS } from '@/domain/limits';
 import { COUNT_FIELDS, getMinimumCount } from '@/domain/people';
 import { useLocalizer } from '@/hooks/use-localizer';
@@ -13,13 +14,16 @@ export function PersonSteppers(): ReactNode {
   const { t } = useLocalizer();
   const { household } = useOverview().data;
   const { setPersonCount } = useActions();
+  const getTitle = (category: PersonCategory): string => t(`people.${COUNT_FIELDS[category]}`);
+  // All three rows show an icon or none does.
+  const hasIcons = useStepperLayout(PERSON_CATEGORIES.map(getTitle)) === 'withIcon';
   return (
     <ListCard>
       {PERSON_CATEGORIES.map((category) => (
         <Stepper
           key={category}
-          icon={PERSON_ICONS[category]}
-          title={t(`people.${COUNT_FIELDS[category]}`)}
+          icon={hasIcons ? PERSON_ICONS[category] : undefined}
+          title={getTitle(category)}
           min={getMinimumCount(category)}
           max={RECORD_LIMITS.peoplePerCategory}
           value={household[COUNT_FIELDS[category]]}

@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
-import { MAX_TITLE_FONT_SCALE, Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
+import { MAX_TITLE_FONT_SCALE } from '@/constants/fonts';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { goBack } from '@/lib/navigation';
 

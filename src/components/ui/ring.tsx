@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { useLocalizer } from '@/hooks/use-localizer';
+import { useTextScale } from '@/hooks/use-text-scale';
 
 import { ProgressArc } from './progress-arc';
-import { MAX_FONT_SCALE, Text } from './text';
+import { Text } from './text';
 
 const DIAMETERS = { small: 64, large: 76 } as const;
 
@@ -13,8 +13,8 @@ type RingProps = { percent: number; size: keyof typeof DIAMETERS };
 /** A kit's readiness. It grows with the system text size, so that the figure stays inside. */
 export function Ring({ percent, size }: RingProps): ReactNode {
   const { format } = useLocalizer();
-  const { fontScale } = useWindowDimensions();
-  const diameter = DIAMETERS[size] * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+
+  const diameter = DIAMETERS[size] * useTextScale();
   return (
     <ProgressArc
       fraction={percent / 100}

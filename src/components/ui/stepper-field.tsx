@@ -1,20 +1,20 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { IconComponent } from '@/constants/icons';
 import type { FieldError } from '@/domain/form-fields';
 import { parseInteger } from '@/domain/number-input';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLocalizer } from '@/hooks/use-localizer';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { mergeClasses } from '@/lib/class-names';
 
 import { FieldErrorText } from './field';
 import { Icon } from './icon';
 import { ListRow, type RowContentProps } from './list-row';
-import { MAX_FONT_SCALE } from './text';
 import { Input } from './text-field';
+import { useStepperLayout } from './use-stepper-layout';
 
 const INPUT_WIDTH = 48;
 
@@ -76,8 +76,9 @@ export function StepperField({
   ...content
 }: StepperFieldProps): ReactNode {
   const { t } = useLocalizer();
-  const isLargeText = useIsLargeText();
-  const { fontScale } = useWindowDimensions();
+  const layout = useStepperLayout([content.title]);
+  const isStacked = layout === 'stacked';
+  const textScale = useTextScale();
   const label = accessibilityLabel ?? content.title;
   const count = parseInteger(value);
 
@@ -89,12 +90,13 @@ export function StepperField({
 
   return (
     <View>
-      <View className={isLargeText ? 'pb-2' : 'flex-row items-center gap-1'}>
+      <View className={isStacked ? 'pb-2' : 'flex-row items-center gap-1'}>
         <ListRow
           {...content}
+          icon={layout === 'withoutIcon' ? undefined : content.icon}
           onPress={onPressTitle}
           trailing={false}
-          className={isLargeText ? undefined : 'flex-1'}
+          className={isStacked ? undefined : 'flex-1'}
         />
         <View className="-mx-1 flex-row items-center">
           <StepButton
@@ -103,7 +105,7 @@ export function StepperField({
             isDisabled={count !== null && count <= min}
             onPress={() => stepBy(-1)}
           />
-          <View style={{ width: INPUT_WIDTH * Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE) }}>
+          <View style={{ width: INPUT_WIDTH * textScale }}>
             <Input
               aria-label={label}
               weight="semibold"

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { getFontFamily, type FontWeight } from '@/constants/fonts';
+import { getFontFamily, MAX_FONT_SCALE, type FontWeight } from '@/constants/fonts';
 import type { FieldError } from '@/domain/form-fields';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { mergeClasses } from '@/lib/class-names';
@@ -11,7 +11,7 @@ import { mergeClasses } from '@/lib/class-names';
 import { IconButton } from './button';
 import { Field } from './field';
 import { Icon } from './icon';
-import { MAX_FONT_SCALE, Text } from './text';
+import { Text } from './text';
 
 type InputProps = TextInputProps & {
   ref?: Ref<TextInput>;

@@ -2,7 +2,12 @@ import { cva } from 'class-variance-authority';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { getFontFamily, type FontWeight } from '@/constants/fonts';
+import {
+  getFontFamily,
+  MAX_FONT_SCALE,
+  MAX_TITLE_FONT_SCALE,
+  type FontWeight,
+} from '@/constants/fonts';
 import type { Language } from '@/domain/languages';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { mergeClasses } from '@/lib/class-names';
@@ -34,10 +39,6 @@ const getTextClasses = cva('', {
 });
 
 const SEMIBOLD_VARIANTS: readonly TextVariant[] = ['gauge', 'title', 'heading'];
-
-export const MAX_FONT_SCALE = 2;
-// A title is already large: at this scale it is still larger than body text at 200%.
-export const MAX_TITLE_FONT_SCALE = 1.3;
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
