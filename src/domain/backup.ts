@@ -11,7 +11,8 @@ export const applyBackup: Update<AppData> = (data, backupData, context) => {
   const nextData: AppData = {
     ...backupData,
     settings: { ...backupData.settings, premium, notificationPermissionRequested },
-    reminders: [],
+    // `syncReminders` keeps those whose item and date still match, so none fires a second time.
+    reminders: data.reminders,
     purchase: data.purchase,
     purchaseInProgress: data.purchaseInProgress,
   };

@@ -81,9 +81,10 @@ function removeOrphanReminders(data: AppData): AppData {
   return reminders.length === data.reminders.length ? data : { ...data, reminders };
 }
 
-/** True when the change saved an expiry date, turned reminders on or marked the kits as checked. */
+/** True when the change saved or restored an expiry date, turned reminders on or marked a check. */
 export function isReminderRequested(previous: AppData, next: AppData): boolean {
-  if (!previous.settings.premium || !areRemindersEnabled(next.settings)) return false;
+  if (!areRemindersEnabled(next.settings)) return false;
+  if (!previous.settings.premium) return next.reminders.some(({ kind }) => kind === 'expiry');
   if (!previous.settings.notifications) return true;
   if (previous.settings.lastCheckAt !== next.settings.lastCheckAt) return true;
   if (previous.reminders === next.reminders) return false;

@@ -66,6 +66,9 @@ export function createPhotoStore(dependencies: PhotoStoreDependencies): PhotoSto
     let isSaved = false;
     try {
       await storePhotoFiles(files, id, await photoPicker.encodePhoto(sourceUri));
+      // An erase during a slow pick removes premium, and the photo must not outlive it.
+      await storageStore.getState().flush();
+      if (!appStore.getState().storedData.settings.premium) return { status: 'cancelled' };
       const photo = { id, fileUri: getPhotoPath(id) };
       isSaved = await storageStore.getState().commitUpdate(addPhoto, photo);
     } finally {
@@ -77,6 +80,8 @@ export function createPhotoStore(dependencies: PhotoStoreDependencies): PhotoSto
   async function pickAndSavePhoto(source: PhotoSource): Promise<ImportResult> {
     // Android may end the app while the picker is open.
     await storageStore.getState().flush();
+    // An unfinished erase would later remove the new files.
+    if (storageStore.getState().hasEraseFailed) return { status: 'saveFailed' };
     const result = await photoPicker.pickPhoto(source);
     return result.status === 'picked' ? savePhoto(result.uri) : result;
   }

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppData } from '@/domain/schema';
 import { applyUpdate, type Update } from '@/domain/updates/apply-update';
+import { setPurchaseInProgress } from '@/domain/updates/purchase';
 import { createTaskQueue } from '@/lib/task-queue';
 import { isDiskFullError } from '@/services/files/is-disk-full-error';
 import type { Services } from '@/services/services';
@@ -144,7 +145,10 @@ export function createStorageStore(dependencies: StorageStoreDependencies): Stor
         return false;
       }
       set({ notice: null });
-      appStore.getState().replaceData(freshData);
+      const { storedData, replaceData, runUpdate } = appStore.getState();
+      replaceData(freshData);
+      // A payment that clears later must still be acknowledged, or Google refunds it.
+      runUpdate(setPurchaseInProgress, storedData.purchaseInProgress);
       return saveCurrentData();
     }
 

@@ -63,7 +63,14 @@ export function createIapBilling(onPurchase: (purchase: StorePurchase) => void):
   }
 
   async function restorePremium(): Promise<BillingResult> {
-    await restorePurchases();
+    try {
+      await restorePurchases();
+    } catch (error) {
+      // The App Store's synchronisation can fail although the device already lists the purchase.
+      const result = mapPurchases(await getAvailablePurchases());
+      if (result.status !== 'purchased') throw error;
+      return result;
+    }
     return mapPurchases(await getAvailablePurchases());
   }
 

@@ -173,6 +173,12 @@ describe('existing purchases', () => {
     expect(await createPhoneBilling().restore()).toEqual({ status });
   });
 
+  test('restore finds a listed purchase although the synchronisation failed', async () => {
+    library.restorePurchases.mockRejectedValue({ code: 'sync-error' });
+    library.getAvailablePurchases.mockResolvedValue([PAID]);
+    expect(await createPhoneBilling().restore()).toMatchObject({ status: 'purchased' });
+  });
+
   test('findPurchase never triggers the sign-in prompt', async () => {
     await findPurchase(PAID);
     expect(library.restorePurchases).not.toHaveBeenCalled();

@@ -1,6 +1,7 @@
 import type { DocPhoto } from '@/domain/schema';
 
 import type { Files } from '../files/files';
+import { UNREADABLE_DIRECTORY } from '../storage/storage-paths';
 import { getPhotoPath, getThumbnailPath, PHOTO_DIRECTORY } from './photo-paths';
 import type { EncodedPhoto } from './photo-picker';
 
@@ -27,11 +28,15 @@ export async function removePhotoFiles(
   await Promise.all(listPhotoPaths(photoId).map((path) => privateDirectory.remove(path)));
 }
 
-/** Removes every file in the photo directory that belongs to none of `photos`. */
+/**
+ * Removes every file in the photo directory that belongs to none of `photos`. Removes nothing while
+ * unreadable data is kept, since that may hold the records of these files.
+ */
 export async function removeOrphanedFiles(
   { privateDirectory }: Files,
   photos: readonly DocPhoto[]
 ): Promise<void> {
+  if (privateDirectory.list(UNREADABLE_DIRECTORY).length > 0) return;
   const referencedPaths = new Set(photos.flatMap(({ id }) => listPhotoPaths(id)));
   const orphanedPaths = privateDirectory
     .list(PHOTO_DIRECTORY)
