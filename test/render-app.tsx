@@ -21,10 +21,19 @@ type RenderAppOptions = {
 /** Covers a save and the app's transitions, and is shorter than an Undo offer. */
 const DEFAULT_FLUSH_DURATION_MS = 1000;
 
+/** A phone refuses a string outside `Text`, but the test renderer accepts one. */
+function expectNoBareStrings() {
+  const bareStringParents = screen.UNSAFE_root.findAll(
+    (node) => node.type === 'View' && node.children.some((child) => typeof child === 'string')
+  );
+  expect(bareStringParents).toHaveLength(0);
+}
+
 /** Runs the promises, effects and fake timers that are due within `durationMs`. */
 export async function flushAsyncWork(durationMs = DEFAULT_FLUSH_DURATION_MS) {
   await act(() => jest.advanceTimersByTimeAsync(0));
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  expectNoBareStrings();
 }
 
 async function launchApp(services: TestServices, initialUrl: string) {

@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures';
+import { buyEverything } from '../support/shopping';
 
 test('onboarding', async ({ page, openPreview, captureScreenshots }) => {
   await openPreview();
@@ -87,4 +88,29 @@ test('locked and unknown routes', async ({ openPreview, captureScreenshots }) =>
   await captureScreenshots('kit-locked');
   await openPreview({ sample: 'family' }, '/item/unknown');
   await captureScreenshots('not-found');
+});
+
+test('everything ready', async ({ page, openPreview, captureScreenshots }) => {
+  await openPreview({ sample: 'family' }, '/shopping');
+  await buyEverything(page);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Undo' }).waitFor({ state: 'hidden' });
+  await captureScreenshots('home-ready');
+  await page.getByRole('button', { name: /^Home kit/ }).click();
+  await captureScreenshots('kit-ready');
+  await page.getByRole('switch', { name: 'Missing only' }).click();
+  await captureScreenshots('kit-nothing-missing');
+});
+
+test('a screen that throws', async ({ page, openPreview, captureScreenshots }) => {
+  await openPreview({ sample: 'family' });
+  await page.evaluate(() => {
+    Object.defineProperty(previewServices.device, 'appVersion', {
+      get: () => {
+        throw new Error('Injected render failure');
+      },
+    });
+  });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await captureScreenshots('error');
 });

@@ -1,4 +1,5 @@
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
+import { buyEverything } from '../support/shopping';
 
 test('shopping list and its sheets', async ({ page, openPreview, captureScreenshots }) => {
   await openPreview({ sample: 'family' }, '/shopping');
@@ -25,10 +26,6 @@ test('shopping list when everything is bought', async ({
   captureScreenshots,
 }) => {
   await openPreview({ sample: 'family' }, '/shopping');
-  const doneTitle = page.getByText('Nothing left to buy');
-  await expect(async () => {
-    await page.getByRole('checkbox').first().dispatchEvent('click');
-    await expect(doneTitle).toBeVisible({ timeout: 100 });
-  }).toPass({ intervals: [0] });
+  await buyEverything(page);
   await captureScreenshots('shopping-done');
 });

@@ -16,3 +16,8 @@ const FAMILIES: Partial<Record<Language, string>> = {
 export function getFontFamily(language: Language, weight: FontWeight): string {
   return `${FAMILIES[language] ?? 'Inter'}-${weight === 'regular' ? 'Regular' : 'SemiBold'}`;
 }
+
+/** The average letter width of the language's font, relative to Inter's. */
+export function getRelativeLetterWidth(language: Language): number {
+  return language in FAMILIES ? 1.12 : 1;
+}

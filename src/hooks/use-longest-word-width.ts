@@ -1,6 +1,9 @@
+import { getRelativeLetterWidth } from '@/constants/fonts';
+
+import { useLocalizer } from './use-localizer';
 import { useTextScale } from './use-text-scale';
 
-// Generous average letter widths in points, across the app's five scripts.
+// Generous average letter widths of Inter, in points.
 const LETTER_WIDTHS = { secondary: 8.4, body: 10.5 } as const;
 
 /**
@@ -11,7 +14,8 @@ export function useLongestWordWidth(
   texts: readonly string[],
   variant: keyof typeof LETTER_WIDTHS
 ): number {
-  const textScale = useTextScale();
+  const { language } = useLocalizer();
+  const letterWidth = LETTER_WIDTHS[variant] * getRelativeLetterWidth(language) * useTextScale();
   const wordLengths = texts.flatMap((text) => text.split(/[ -]/)).map((word) => word.length);
-  return Math.max(...wordLengths) * LETTER_WIDTHS[variant] * textScale;
+  return Math.max(...wordLengths) * letterWidth;
 }

@@ -17,6 +17,8 @@ import type { Target } from '@/domain/targets';
 
 const MONTH_KEYS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '10', '11', '12'] as const;
 
+const DECIMAL_POINT_LANGUAGES: readonly Language[] = ['en', 'ga', 'mt'];
+
 export type Formatter = {
   number: (value: number) => string;
   /** Ungrouped, so that a text field parses it back to the same value. */
@@ -42,8 +44,10 @@ export type Formatter = {
 };
 
 export function createFormatter(t: TFunction, language: Language, unit: VolumeUnit): Formatter {
-  const groupedFormat = new Intl.NumberFormat(language, { maximumFractionDigits: 3 });
-  const plainFormat = new Intl.NumberFormat(language, {
+  // A device that lacks the language must not fall back to English, where "16,500" is not 16.5.
+  const locales = [language, DECIMAL_POINT_LANGUAGES.includes(language) ? 'en' : 'fr'];
+  const groupedFormat = new Intl.NumberFormat(locales, { maximumFractionDigits: 3 });
+  const plainFormat = new Intl.NumberFormat(locales, {
     maximumFractionDigits: 3,
     useGrouping: false,
   });

@@ -19,7 +19,8 @@ const HAZARD_TITLES = Object.values(guides.hazards).map(({ title }) => title);
 const listHeadings = () => screen.getAllByRole('heading').map(({ props }) => props.children);
 
 /** The visible text, in the order in which a screen reader meets it. */
-const listTexts = () => screen.getAllByText(/./).map(({ props }) => props.children);
+const listTexts = () =>
+  screen.getAllByText(/./).map(({ props }) => String(props.children).replaceAll('\u00a0', ' '));
 
 function listStrings(value: unknown): string[] {
   return typeof value === 'string' ? [value] : Object.values(value ?? {}).flatMap(listStrings);

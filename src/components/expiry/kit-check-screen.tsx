@@ -35,8 +35,7 @@ function KitCheck(): ReactNode {
   const header = (
     <View className="gap-3">
       <View>
-        {' '}
-        <Text tone="muted">{t('kitCheck.introduction')}</Text>{' '}
+        <Text tone="muted">{t('kitCheck.introduction')}</Text>
         {lastCheckAt !== null && !isCheckedToday && (
           <Text tone="muted">{t('kitCheck.lastChecked', { date: format.date(lastCheckAt) })}</Text>
         )}

@@ -1,14 +1,12 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { ProgressArc } from '@/components/ui/progress-arc';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { MAX_TITLE_FONT_SCALE } from '@/constants/fonts';
 import { CATEGORY_ICONS } from '@/constants/icons';
 import {
   GAUGE_SUPPLIES,
@@ -17,49 +15,11 @@ import {
   type GaugeSupply,
 } from '@/domain/autonomy';
 import type { KitSummary } from '@/domain/kit-summary';
-import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLocalizer } from '@/hooks/use-localizer';
+import { useLongestWordWidth } from '@/hooks/use-longest-word-width';
 
 import { AutonomySheet } from './autonomy-sheet';
-
-/** Its size is fixed, so its text grows no more than a title does. */
-function Gauge({ autonomy: { hours, targetHours } }: { autonomy: Autonomy }): ReactNode {
-  const { t, format } = useLocalizer();
-  const target = format.hours(targetHours);
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('home.gaugeLabel', {
-        hours: hours === null ? '—' : format.hours(hours),
-        target,
-      })}
-      className="items-center">
-      <ProgressArc
-        fraction={(hours ?? 0) / targetHours}
-        diameter={208}
-        height={164}
-        strokeWidth={16}
-        startAngle={-120}
-        sweepAngle={240}>
-        <View className="flex-row items-baseline gap-1 pt-10">
-          <Text
-            variant="gauge"
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            className="tabular-nums">
-            {hours === null ? '—' : format.number(hours)}
-          </Text>
-          <Text variant="heading" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
-            {format.symbol('hours')}
-          </Text>
-        </View>
-        <Text variant="secondary" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
-          {t('home.gaugeTarget', { hours: target })}
-        </Text>
-      </ProgressArc>
-    </View>
-  );
-}
+import { Gauge } from './gauge';
 
 function SupplyHours({ supply, autonomy }: { supply: GaugeSupply; autonomy: Autonomy }): ReactNode {
   const { t, format } = useLocalizer();
@@ -93,11 +53,24 @@ function SupplyHours({ supply, autonomy }: { supply: GaugeSupply; autonomy: Auto
   );
 }
 
+// In points: the screen's and the card's padding, the gap, and two icons with their own gaps.
+const WIDTH_OUTSIDE_SUPPLY_TEXT = 142;
+
+/** False when a supply's name and hours do not fit on one line of half the card. */
+function useFitsTwoColumns(targetHours: number): boolean {
+  const { t, format } = useLocalizer();
+  const lines = GAUGE_SUPPLIES.map((supply) =>
+    `${t(`categories.${supply}`)}${format.hours(targetHours)}`.replace(/\s/g, '')
+  );
+  const columnWidth = (useWindowDimensions().width - WIDTH_OUTSIDE_SUPPLY_TEXT) / 2;
+  return useLongestWordWidth(lines, 'secondary') <= columnWidth;
+}
+
 export function AutonomyCard({ homeKit }: { homeKit: KitSummary }): ReactNode {
   const { t } = useLocalizer();
-  const isLargeText = useIsLargeText();
   const [isExplaining, setIsExplaining] = useState(false);
   const autonomy = summarizeAutonomy(homeKit);
+  const hasTwoColumns = useFitsTwoColumns(autonomy.targetHours);
   return (
     <Card className="pt-1">
       <View className="flex-row items-center">
@@ -113,9 +86,9 @@ export function AutonomyCard({ homeKit }: { homeKit: KitSummary }): ReactNode {
         />
       </View>
       <Gauge autonomy={autonomy} />
-      <View className={isLargeText ? 'gap-3 pt-3' : 'flex-row gap-5 pt-3'}>
+      <View className={hasTwoColumns ? 'flex-row gap-5 pt-3' : 'gap-3 pt-3'}>
         {GAUGE_SUPPLIES.map((supply) => (
-          <View key={supply} className={isLargeText ? undefined : 'flex-1'}>
+          <View key={supply} className={hasTwoColumns ? 'flex-1' : undefined}>
             <SupplyHours supply={supply} autonomy={autonomy} />
           </View>
         ))}

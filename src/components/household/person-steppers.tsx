@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { ListCard } from '@/components/ui/card';
 import { Stepper } from '@/components/ui/stepper';
-import { useStepperLayout } from '@/components/ui/use-stepper-layout';
 import { PERSON_ICONS } from '@/constants/icons';
 import { PERSON_CATEGORIES, type PersonCategory } from '@/domain/enums';
 import { RECORD_LIMITS } from '@/domain/limits';
@@ -15,14 +14,14 @@ export function PersonSteppers(): ReactNode {
   const { household } = useOverview().data;
   const { setPersonCount } = useActions();
   const getTitle = (category: PersonCategory): string => t(`people.${COUNT_FIELDS[category]}`);
-  // All three rows show an icon or none does.
-  const hasIcons = useStepperLayout(PERSON_CATEGORIES.map(getTitle)) === 'withIcon';
+
   return (
     <ListCard>
       {PERSON_CATEGORIES.map((category) => (
         <Stepper
           key={category}
-          icon={hasIcons ? PERSON_ICONS[category] : undefined}
+          icon={PERSON_ICONS[category]}
+          groupTitles={PERSON_CATEGORIES.map(getTitle)}
           title={getTitle(category)}
           min={getMinimumCount(category)}
           max={RECORD_LIMITS.peoplePerCategory}

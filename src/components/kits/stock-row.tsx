@@ -70,7 +70,7 @@ export const StockRow = memo(function StockRow(props: StockRowProps): ReactNode 
       value={item.heldCount}
       onChange={changeCount}
       onPressTitle={() => router.navigate(`/item/${item.id}`)}>
-      <ItemDetails item={item} />
+      {(item.note !== '' || item.expiry !== null) && <ItemDetails item={item} />}
     </Stepper>
   );
 });

@@ -49,6 +49,8 @@ export type StepperLayoutProps = RowContentProps & {
   max: number;
   /** Names the number for screen readers where `title` alone is ambiguous. */
   accessibilityLabel?: string;
+  /** The titles of the steppers in one card, so that all get the same layout. */
+  groupTitles?: readonly string[];
   /** Makes the text a button. */
   onPressTitle?: () => void;
 };
@@ -67,6 +69,8 @@ export function StepperField({
   min,
   max,
   accessibilityLabel,
+  groupTitles,
+  children,
   onPressTitle,
   value,
   error,
@@ -76,7 +80,7 @@ export function StepperField({
   ...content
 }: StepperFieldProps): ReactNode {
   const { t } = useLocalizer();
-  const layout = useStepperLayout([content.title]);
+  const layout = useStepperLayout(groupTitles ?? [content.title]);
   const isStacked = layout === 'stacked';
   const textScale = useTextScale();
   const label = accessibilityLabel ?? content.title;
@@ -129,6 +133,7 @@ export function StepperField({
           />
         </View>
       </View>
+      {children ? <View className="-mt-2 pb-2.5">{children}</View> : null}
       {error && (
         <View className="pb-2.5">
           <FieldErrorText error={error} />

@@ -40,6 +40,9 @@ const getTextClasses = cva('', {
 
 const SEMIBOLD_VARIANTS: readonly TextVariant[] = ['gauge', 'title', 'heading'];
 
+// The space between a figure and a short word, which is usually its unit: "1.5 L", "15 cm".
+const SPACE_BEFORE_UNIT = /(\d) (?=\p{L}{1,4}(?!\p{L}))/gu;
+
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
   /** `secondary` text is muted unless a tone is given. */
@@ -56,6 +59,7 @@ export function Text({
   language,
   className,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const appLanguage = useLocalizer().language;
@@ -68,7 +72,8 @@ export function Text({
       className={mergeClasses(getTextClasses({ variant, tone: tone ?? defaultTone }), className)}
       maxFontSizeMultiplier={variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
       style={[{ fontFamily }, style]}
-      {...props}
-    />
+      {...props}>
+      {typeof children === 'string' ? children.replace(SPACE_BEFORE_UNIT, '$1\u00a0') : children}
+    </NativeText>
   );
 }
