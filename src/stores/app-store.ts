@@ -19,7 +19,10 @@ export type UpdateOptions = {
 };
 
 export type AppState = {
-  /** The whole document, premium data included. Screens read `overview` in its place. */
+  /**
+   * The whole document, premium data included. Screens read `overview`; the one exception is
+   * save-backup-screen, which summarises everything that the backup holds.
+   */
   storedData: AppData;
   overview: Overview;
   undoOffer: UndoOffer | null;

@@ -28,7 +28,7 @@ export function BackupReview({
   onPickAnother,
 }: BackupReviewProps): ReactNode {
   const { t, format } = useLocalizer();
-  const hasData = useAppState(({ storedData }) => isOnboarded(storedData));
+  const hasData = useAppState(({ overview }) => isOnboarded(overview.data));
   const [isConfirming, setIsConfirming] = useState(false);
   const title = t('backup.createdOn', { date: format.date(toCalendarDate(createdAt)) });
   useAnnouncement(title);
