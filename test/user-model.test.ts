@@ -4,7 +4,6 @@ import fc from 'fast-check';
 import { parseAppData } from '@/domain/parse-app-data';
 import { calculateReminderSchedule } from '@/domain/reminder-schedule';
 import { createShoppingList } from '@/domain/shopping-list';
-import { markLineBought } from '@/domain/updates/shopping';
 import { getPhotoPath, getThumbnailPath } from '@/services/photos/photo-paths';
 import { createStores } from '@/stores/create-stores';
 
@@ -49,7 +48,7 @@ const INDEXED_STEPS = {
   },
   markBought: (phone, index) => {
     const line = pickRecord(createShoppingList(getOverview(phone).kits), index);
-    if (line) phone.stores.appStore.getState().runUpdate(markLineBought, line, UNDO_OPTIONS);
+    if (line) phone.stores.actions.markLineBought(line, UNDO_OPTIONS);
   },
   undo: ({ stores }) => stores.appStore.getState().undo(),
   buyPremium: ({ stores }) => stores.purchaseStore.getState().buy(),

@@ -20,6 +20,7 @@ import {
 import { countAllMembers, removeMember, saveMember } from '@/domain/updates/members';
 import { deletePlanEntry, savePlanEntry } from '@/domain/updates/plan';
 import { changeSettings, completeOnboarding, markKitsChecked } from '@/domain/updates/settings';
+import { markLineBought } from '@/domain/updates/shopping';
 
 import type { AppStore, UpdateOptions } from './app-store';
 
@@ -54,6 +55,7 @@ export function createActions(appStore: AppStore) {
     saveItem: bindUpdate(saveItem),
     deleteItem: bindUpdate(deleteItem),
     replaceStock: bindUpdate(replaceStock),
+    markLineBought: bindUpdate(markLineBought),
     savePlanEntry: bindUpdate(savePlanEntry),
     deletePlanEntry: bindUpdate(deletePlanEntry),
   };

@@ -10,9 +10,8 @@ import { Button, IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Text } from '@/components/ui/text';
 import { createShoppingList, isWaterOrFood, type ShoppingLine } from '@/domain/shopping-list';
-import { markLineBought } from '@/domain/updates/shopping';
 import { useLocalizer } from '@/hooks/use-localizer';
-import { useAppState, useOverview, useServices } from '@/hooks/use-stores';
+import { useActions, useOverview, useServices } from '@/hooks/use-stores';
 import { getEntryName } from '@/i18n/item-labels';
 import { goBack } from '@/lib/navigation';
 
@@ -25,14 +24,14 @@ export function ShoppingScreen(): ReactNode {
   const { t } = localizer;
   const { shareSheet } = useServices();
   const { kits, missingCount } = useOverview();
-  const runUpdate = useAppState((state) => state.runUpdate);
+  const { markLineBought } = useActions();
   const [openLine, setOpenLine] = useState<ShoppingLine | null>(null);
   const [hasShareFailed, setHasShareFailed] = useState(false);
   const lines = createShoppingList(kits);
 
   function markBought(line: ShoppingLine): void {
     const undoMessage = t('shopping.bought', { name: getEntryName(line.entry, localizer) });
-    runUpdate(markLineBought, line, { undoMessage });
+    markLineBought(line, { undoMessage });
     setOpenLine(null);
   }
 
