@@ -1,5 +1,4 @@
 import { execFileSync } from 'node:child_process';
-import { existsSync, readdirSync } from 'node:fs';
 
 import { LANGUAGES } from '@/domain/languages';
 
@@ -66,17 +65,14 @@ describe('iOS', () => {
     expect(ios.infoPlist.CFBundleLocalizations).toEqual([...LANGUAGES].sort());
   });
 
-  test('has permission texts for each translated language', () => {
-    const translatedTags = readdirSync('src/i18n/locales').filter((tag) =>
-      existsSync(`src/i18n/locales/${tag}/app.json`)
-    );
+  test('has permission texts for every app language', () => {
     const texts = {
       NSCameraUsageDescription: expect.stringMatching(/\S/),
       NSPhotoLibraryUsageDescription: expect.stringMatching(/\S/),
     };
 
     expect(config.locales).toEqual(
-      Object.fromEntries(translatedTags.map((tag) => [tag, { ios: texts }]))
+      Object.fromEntries(LANGUAGES.map((tag) => [tag, { ios: texts }]))
     );
   });
 });

@@ -1,7 +1,8 @@
 import { searchLanguages } from './language-search';
+import { LANGUAGES } from './languages';
 
-test('an empty query lists all 40 languages', () => {
-  expect(searchLanguages(' ')).toHaveLength(40);
+test('an empty query lists every language', () => {
+  expect(searchLanguages(' ')).toEqual(LANGUAGES);
 });
 
 test.each([
