@@ -1,5 +1,5 @@
 import type { AppData } from '@/domain/schema';
-import { getPhotoPath, getThumbnailPath } from '@/services/photos/photo-paths';
+import { listPhotoPaths } from '@/services/photos/photo-paths';
 import { createActions } from '@/stores/actions';
 import { createAppStore } from '@/stores/app-store';
 import { createBackupStore } from '@/stores/backup-store';
@@ -41,20 +41,20 @@ export type LaunchedStores = Awaited<ReturnType<typeof launchStores>>;
 export async function launchWithData(data: AppData, photoSalt = '') {
   const services = createTestServices();
   await seedStorage(services, data);
-  for (const path of listPhotoPaths(data)) {
+  for (const path of listRecordedPaths(data)) {
     await services.files.privateDirectory.write(path, `${photoSalt}${path}`);
   }
   return launchStores(services);
 }
 
-function listPhotoPaths(data: AppData) {
-  return data.docPhotos.flatMap(({ id }) => [getPhotoPath(id), getThumbnailPath(id)]);
+function listRecordedPaths(data: AppData) {
+  return data.docPhotos.flatMap(({ id }) => listPhotoPaths(id));
 }
 
 /** The content of each record's photo and thumbnail, in record order. */
 export function readPhotos({ services, getData }: LaunchedStores) {
   const { privateDirectory } = services.files;
-  return Promise.all(listPhotoPaths(getData()).map((path) => privateDirectory.readBytes(path)));
+  return Promise.all(listRecordedPaths(getData()).map((path) => privateDirectory.readBytes(path)));
 }
 
 /** Every stored key and file URI. */

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { parseAppData } from '@/domain/parse-app-data';
 import { calculateReminderSchedule } from '@/domain/reminder-schedule';
 import { createShoppingList } from '@/domain/shopping-list';
-import { getPhotoPath, getThumbnailPath } from '@/services/photos/photo-paths';
+import { listPhotoPaths } from '@/services/photos/photo-paths';
 import { createStores } from '@/stores/create-stores';
 
 import { createDataEditor } from '../dev/samples/data-editor';
@@ -117,10 +117,7 @@ async function expectConsistentState(phone) {
   const storedPhotoPaths = services.files.privateDirectory
     .list('photos')
     .map((name) => `photos/${name}`);
-  const recordedPhotoPaths = data.docPhotos.flatMap(({ id }) => [
-    getPhotoPath(id),
-    getThumbnailPath(id),
-  ]);
+  const recordedPhotoPaths = data.docPhotos.flatMap(({ id }) => listPhotoPaths(id));
   expect(new Set(storedPhotoPaths)).toEqual(new Set(recordedPhotoPaths));
 
   const schedule = calculateReminderSchedule(getOverview(phone), services.getCurrentTime());

@@ -1,6 +1,6 @@
 import type { DocPhoto } from '@/domain/schema';
 import type { Files } from '@/services/files/files';
-import { getPhotoPath, getThumbnailPath } from '@/services/photos/photo-paths';
+import { listPhotoPaths } from '@/services/photos/photo-paths';
 
 // A 480 × 320 drawing of a blank identity card.
 const SAMPLE_JPEG_BASE64 =
@@ -16,6 +16,6 @@ export async function writeSamplePhotos(
   docPhotos: readonly DocPhoto[]
 ): Promise<void> {
   const jpeg = createSampleJpeg();
-  const paths = docPhotos.flatMap(({ id }) => [getPhotoPath(id), getThumbnailPath(id)]);
+  const paths = docPhotos.flatMap(({ id }) => listPhotoPaths(id));
   await Promise.all(paths.map((path) => files.privateDirectory.write(path, jpeg)));
 }

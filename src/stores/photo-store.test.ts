@@ -1,5 +1,5 @@
 import { RECORD_LIMITS } from '@/domain/limits';
-import { getPhotoPath, getThumbnailPath } from '@/services/photos/photo-paths';
+import { getPhotoPath, listPhotoPaths } from '@/services/photos/photo-paths';
 import { APP_DATA_KEY } from '@/services/storage/storage-keys';
 
 import { seedStorage } from '../../dev/seed-storage';
@@ -38,7 +38,7 @@ async function launchWithData(data = createDataWithPhotos(0)) {
 /** Every JPEG in both directories is one of the two files of a record, and none is missing. */
 function expectFilesToMatchRecords({ services: { files }, getPhotos }) {
   const expectedUris = getPhotos()
-    .flatMap(({ id }) => [getPhotoPath(id), getThumbnailPath(id)])
+    .flatMap(({ id }) => listPhotoPaths(id))
     .map(files.privateDirectory.getUri);
   const actualUris = [...files.contents.keys()].filter((uri) => uri.endsWith('.jpg'));
   expect(actualUris.sort()).toEqual(expectedUris.sort());

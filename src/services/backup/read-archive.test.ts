@@ -3,7 +3,7 @@ import { strToU8, zipSync, type Zippable } from 'fflate';
 import { createFakeFiles } from '../../../dev/fakes/fake-files';
 import { createSample } from '../../../dev/samples/create-sample';
 import { NOW } from '../../../test/builders';
-import { getPhotoPath, getThumbnailPath } from '../photos/photo-paths';
+import { listPhotoPaths } from '../photos/photo-paths';
 import { MANIFEST_NAME, serializeManifest } from './backup-format';
 import { readArchive } from './read-archive';
 
@@ -11,7 +11,7 @@ const data = createSample('premium', NOW);
 const manifestText = serializeManifest({ createdAt: NOW, data });
 const photoEntries = Object.fromEntries(
   data.docPhotos
-    .flatMap(({ id }) => [getPhotoPath(id), getThumbnailPath(id)])
+    .flatMap(({ id }) => listPhotoPaths(id))
     .map((path) => [path, strToU8(`content of ${path}`)])
 );
 const entries = { [MANIFEST_NAME]: strToU8(manifestText), ...photoEntries };

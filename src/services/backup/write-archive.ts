@@ -3,7 +3,7 @@ import { strToU8, Zip, ZipPassThrough } from 'fflate';
 import { toCalendarDate } from '@/domain/calendar-date';
 
 import type { FileDirectory, Files } from '../files/files';
-import { getPhotoPath, getThumbnailPath } from '../photos/photo-paths';
+import { getPhotoPath, listPhotoPaths } from '../photos/photo-paths';
 import { EXPORTS_DIRECTORY } from '../storage/storage-paths';
 import {
   MANIFEST_NAME,
@@ -60,7 +60,7 @@ export async function writeArchive(
   const archivePath = `${EXPORTS_DIRECTORY}/${fileName}`;
   const docPhotos = data.docPhotos.filter(({ id }) => privateDirectory.exists(getPhotoPath(id)));
   const photoPaths = docPhotos
-    .flatMap(({ id }) => [getPhotoPath(id), getThumbnailPath(id)])
+    .flatMap(({ id }) => listPhotoPaths(id))
     .filter((path) => privateDirectory.exists(path));
 
   await cacheDirectory.remove(archivePath);

@@ -2,15 +2,11 @@ import type { DocPhoto } from '@/domain/schema';
 
 import type { Files } from '../files/files';
 import { UNREADABLE_DIRECTORY } from '../storage/storage-paths';
-import { getPhotoPath, getThumbnailPath, PHOTO_DIRECTORY } from './photo-paths';
+import { getPhotoPath, getThumbnailPath, listPhotoPaths, PHOTO_DIRECTORY } from './photo-paths';
 import type { EncodedPhoto } from './photo-picker';
 
 // Where expo-image-picker and expo-image-manipulator leave their copies.
 const PHOTO_CACHE_DIRECTORIES = ['ImagePicker', 'ImageManipulator'];
-
-function listPhotoPaths(photoId: string): string[] {
-  return [getPhotoPath(photoId), getThumbnailPath(photoId)];
-}
 
 export async function storePhotoFiles(
   { privateDirectory }: Files,

@@ -1,4 +1,4 @@
-/** Relative to the private directory, as are the two paths below. */
+/** Relative to the private directory, as are the paths below. */
 export const PHOTO_DIRECTORY = 'photos';
 
 export function getPhotoPath(photoId: string): string {
@@ -7,4 +7,8 @@ export function getPhotoPath(photoId: string): string {
 
 export function getThumbnailPath(photoId: string): string {
   return `${PHOTO_DIRECTORY}/${photoId}.thumbnail.jpg`;
+}
+
+export function listPhotoPaths(photoId: string): string[] {
+  return [getPhotoPath(photoId), getThumbnailPath(photoId)];
 }
