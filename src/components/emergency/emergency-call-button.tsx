@@ -5,10 +5,9 @@ import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
+import { EMERGENCY_NUMBER } from '@/constants/emergency';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useServices } from '@/hooks/use-stores';
-
-const EMERGENCY_NUMBER = '112';
 
 type EmergencyCallButtonProps = { variant: 'destructive' | 'destructiveOutline' };
 

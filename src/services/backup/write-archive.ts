@@ -1,5 +1,6 @@
 import { strToU8, Zip, ZipPassThrough } from 'fflate';
 
+import { APP_NAME } from '@/constants/brand';
 import { toCalendarDate } from '@/domain/calendar-date';
 
 import type { FileDirectory, Files } from '../files/files';
@@ -56,7 +57,7 @@ export async function writeArchive(
   { createdAt, data }: Manifest,
   reportProgress: ReportProgress
 ): Promise<WrittenArchive> {
-  const fileName = `Tideover-backup-${toCalendarDate(createdAt)}.zip`;
+  const fileName = `${APP_NAME}-backup-${toCalendarDate(createdAt)}.zip`;
   const archivePath = `${EXPORTS_DIRECTORY}/${fileName}`;
   const docPhotos = data.docPhotos.filter(({ id }) => privateDirectory.exists(getPhotoPath(id)));
   const photoPaths = docPhotos

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { APP_NAME } from '@/constants/brand';
 import { parseJson } from '@/lib/parse-json';
 
 import type { KeyValueStorage } from '../storage/key-value-storage';
@@ -33,5 +34,5 @@ export function writeLog(storage: KeyValueStorage, entries: readonly LogEntry[])
 
 export function formatLog(entries: readonly LogEntry[], appVersion: string): string {
   const lines = entries.map(({ time, code }) => `${time} ${code}`);
-  return [`Tideover ${appVersion}`, ...lines].join('\n');
+  return [`${APP_NAME} ${appVersion}`, ...lines].join('\n');
 }

@@ -1,3 +1,4 @@
+import { EMERGENCY_NUMBER } from '@/constants/emergency';
 import { groupStockByLocation } from '@/domain/locations';
 import type { Overview } from '@/domain/overview';
 import { listStockNames } from '@/i18n/item-labels';
@@ -48,7 +49,7 @@ export function renderSummaryPage({ data, kits, today }: Overview, localizer: Lo
       </div>
       <div class="emergency">
         <strong>${t('pdf.danger')}</strong>
-        <p class="emergency-number">112</p>
+        <p class="emergency-number">${EMERGENCY_NUMBER}</p>
       </div>
     </header>
     ${sections.map(
