@@ -1,5 +1,6 @@
 import { applyEntitlement } from './entitlement';
 import { DEFAULT_DURATION_DAYS } from './initial-data';
+import { countPeople } from './people';
 import type { AppData } from './schema';
 import { isHeld } from './stock';
 import type { Update } from './updates/apply-update';
@@ -40,9 +41,8 @@ function hasPremiumData(data: AppData): boolean {
 }
 
 export function summarizeBackup(data: AppData): BackupContents {
-  const { adults, children, babies } = data.household;
   return {
-    personCount: adults + children + babies,
+    personCount: countPeople(data.household),
     heldItemCount: data.items.filter(isHeld).length,
     planEntryCount: data.planEntries.length,
     photoCount: data.docPhotos.length,

@@ -106,8 +106,7 @@ export function calculateReminderSchedule(
       for (const { id } of stock) visibleItemIds.add(id);
     }
   }
-  const today = toCalendarDate(now);
-  const firstDate = toLocalTime(today, REMINDER_HOUR) > now ? today : addCalendarDays(today, 1);
+  const firstDate = deferPastDate(toCalendarDate(now), now);
   const upcoming = data.reminders.filter(({ fireAt }) => fireAt >= firstDate);
   const checkReminders = upcoming.filter(({ kind }) => kind === 'check');
   const expiryReminders = upcoming

@@ -13,6 +13,7 @@ import { toLocalTime, type CalendarDate } from '@/domain/calendar-date';
 import type { VolumeUnit } from '@/domain/enums';
 import type { Pack } from '@/domain/item-factory';
 import type { Language } from '@/domain/languages';
+import { getContainerSize } from '@/domain/pack-form';
 import type { Target } from '@/domain/targets';
 
 const MONTH_KEYS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '10', '11', '12'] as const;
@@ -82,12 +83,13 @@ export function createFormatter(t: TFunction, language: Language, unit: VolumeUn
   const formatLitres = (amount: Amount): string =>
     t('units.litres', { value: formatNumber(fromAmount(amount)) });
 
-  function formatPackSize({ unitKind, unitSize, sizeUnit, netWeightGrams }: Pack): string {
+  function formatPackSize(pack: Pack): string {
+    const { unitKind, unitSize, sizeUnit, netWeightGrams } = pack;
     if (unitKind === 'pcs') return formatNumber(unitSize);
     if (netWeightGrams !== null) return t('units.grams', { value: formatNumber(netWeightGrams) });
     if (unitKind === 'kcal') return t('units.kcal', { value: formatNumber(unitSize) });
     if (sizeUnit === 'L') return formatLitres(toAmount(unitSize));
-    return t('units.gallons', { value: formatNumber(toGallons(toAmount(unitSize), 3, 'nearest')) });
+    return t('units.gallons', { value: formatNumber(getContainerSize(pack)) });
   }
 
   return {

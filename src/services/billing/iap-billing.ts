@@ -22,6 +22,10 @@ const PURCHASE_EVENT_TIMEOUT_MS = 60_000;
 
 export type IapBilling = Omit<Billing, 'setPurchaseListener'>;
 
+async function findOwnedPurchase(): Promise<BillingResult> {
+  return mapPurchases(await getAvailablePurchases());
+}
+
 export function createIapBilling(onPurchase: (purchase: StorePurchase) => void): IapBilling {
   let isListening = false;
   /** Settles the latest `buy`. An outcome can arrive by event and by promise; the first one wins. */
@@ -67,11 +71,11 @@ export function createIapBilling(onPurchase: (purchase: StorePurchase) => void):
       await restorePurchases();
     } catch (error) {
       // The App Store's synchronisation can fail although the device already lists the purchase.
-      const result = mapPurchases(await getAvailablePurchases());
+      const result = await findOwnedPurchase();
       if (result.status !== 'purchased') throw error;
       return result;
     }
-    return mapPurchases(await getAvailablePurchases());
+    return findOwnedPurchase();
   }
 
   async function runStoreCall(call: () => Promise<BillingResult>): Promise<BillingResult> {
@@ -100,6 +104,6 @@ export function createIapBilling(onPurchase: (purchase: StorePurchase) => void):
         return outcome.status === 'alreadyOwned' ? restorePremium() : outcome;
       }),
     restore: () => runStoreCall(restorePremium),
-    findPurchase: () => runStoreCall(async () => mapPurchases(await getAvailablePurchases())),
+    findPurchase: () => runStoreCall(findOwnedPurchase),
   };
 }
