@@ -1,5 +1,7 @@
+import { toAmount } from '@/domain/amount';
 import type { Coverage } from '@/domain/coverage';
 import { countPeople, type NumberedMember, type PersonCounts } from '@/domain/people';
+import type { Pet } from '@/domain/schema';
 
 import type { Localizer } from './localizer';
 
@@ -10,6 +12,11 @@ export function joinLabels(labels: readonly (string | null)[]): string {
 
 export function getMemberName(member: NumberedMember, { t }: Localizer): string {
   return member.name || t(`people.numbered.${member.category}`, { number: member.ordinal });
+}
+
+/** "Cat · 4 kg" */
+export function describePet({ species, weightKg }: Pet, { t, format }: Localizer): string {
+  return joinLabels([t(`household.speciesNames.${species}`), format.kilograms(toAmount(weightKg))]);
 }
 
 /** "2 adults, 1 child, 1 pet" */

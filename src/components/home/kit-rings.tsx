@@ -8,13 +8,15 @@ import type { KitSummary } from '@/domain/kit-summary';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useLongestWordWidth } from '@/hooks/use-longest-word-width';
+import { describeReadyCount } from '@/i18n/kit-labels';
 import { mergeClasses } from '@/lib/class-names';
 
 // In points: the screen's padding, the gap, and the padding of two cards.
 const WIDTH_OUTSIDE_NAMES = 80;
 
 export function KitRings({ kits }: { kits: readonly KitSummary[] }): ReactNode {
-  const { t, format } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
   const isLargeText = useIsLargeText();
   const names = kits.map(({ kit }) => t(`kits.names.${kit.type}`));
   const columnWidth = (useWindowDimensions().width - WIDTH_OUTSIDE_NAMES) / 2;
@@ -24,8 +26,9 @@ export function KitRings({ kits }: { kits: readonly KitSummary[] }): ReactNode {
   const textClasses = isRingBeside ? undefined : 'max-w-full text-center';
   return (
     <View className="flex-row flex-wrap gap-3">
-      {kits.map(({ kit, percent, satisfiedCount, entries }, index) => {
-        const readyCount = t('kits.readyCount', { ready: satisfiedCount, total: entries.length });
+      {kits.map((summary, index) => {
+        const { kit, percent } = summary;
+        const readyCount = describeReadyCount(summary, localizer);
         return (
           <Pressable
             key={kit.id}

@@ -7,13 +7,13 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { PET_ICONS } from '@/constants/icons';
-import { toAmount } from '@/domain/amount';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useOverview } from '@/hooks/use-stores';
-import { joinLabels } from '@/i18n/household-labels';
+import { describePet } from '@/i18n/household-labels';
 
 export function PetSection(): ReactNode {
-  const { t, format } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const { pets } = useOverview().data;
   return (
     <Section title={t('household.pets')}>
@@ -28,10 +28,7 @@ export function PetSection(): ReactNode {
             key={pet.id}
             icon={PET_ICONS[pet.species]}
             title={pet.name}
-            description={joinLabels([
-              t(`household.speciesNames.${pet.species}`),
-              format.kilograms(toAmount(pet.weightKg)),
-            ])}
+            description={describePet(pet, localizer)}
             onPress={() => router.navigate(`/pet/${pet.id}`)}
           />
         ))}

@@ -11,6 +11,7 @@ import { getCarryFirstAdvice, type CarryFirstAdvice } from '@/domain/carry-first
 import type { KitSummary } from '@/domain/kit-summary';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { describeCoverage } from '@/i18n/household-labels';
+import { describeReadyCount } from '@/i18n/kit-labels';
 import { describeCarryFirst } from '@/i18n/target-labels';
 
 function CarryFirstBanner({ advice }: { advice: CarryFirstAdvice }): ReactNode {
@@ -61,10 +62,7 @@ export function KitHeader({
           <Ring percent={summary.percent} size="small" />
           <View className="shrink">
             <Text weight="semibold" className="tabular-nums">
-              {t('kits.readyCount', {
-                ready: summary.satisfiedCount,
-                total: summary.entries.length,
-              })}
+              {describeReadyCount(summary, localizer)}
             </Text>
             <Text variant="secondary">{describeCoverage(summary.coverage, localizer)}</Text>
           </View>

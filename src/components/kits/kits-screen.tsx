@@ -20,11 +20,13 @@ import type { KitSummary } from '@/domain/kit-summary';
 import { findKit } from '@/domain/overview';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useOverview } from '@/hooks/use-stores';
+import { describeReadyCount } from '@/i18n/kit-labels';
 import { openPaywall } from '@/lib/navigation';
 
 /** `summary` is undefined for a locked kit. */
 function KitCard({ type, summary }: { type: KitType; summary: KitSummary | undefined }): ReactNode {
-  const { t, format } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, format } = localizer;
   return (
     <Pressable
       role="button"
@@ -47,10 +49,7 @@ function KitCard({ type, summary }: { type: KitType; summary: KitSummary | undef
         <View className="gap-1.5 pb-3">
           <View className="flex-row justify-between gap-3">
             <Text variant="secondary" className="shrink">
-              {t('kits.readyCount', {
-                ready: summary.satisfiedCount,
-                total: summary.entries.length,
-              })}
+              {describeReadyCount(summary, localizer)}
             </Text>
             <Text variant="secondary" tone="default" weight="semibold" className="tabular-nums">
               {format.percent(summary.percent)}

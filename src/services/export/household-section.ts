@@ -1,7 +1,6 @@
-import { toAmount } from '@/domain/amount';
 import { numberMembers } from '@/domain/people';
 import type { AppData } from '@/domain/schema';
-import { describePeople, getMemberName, joinLabels } from '@/i18n/household-labels';
+import { describePeople, describePet, getMemberName, joinLabels } from '@/i18n/household-labels';
 import type { Localizer } from '@/i18n/localizer';
 
 import { html, type Html } from './html';
@@ -11,18 +10,15 @@ function listHouseholdRows(
   { household, members, pets }: AppData,
   localizer: Localizer
 ): LabelledRow[] {
-  const { t, format } = localizer;
+  const { t } = localizer;
   const memberRows = numberMembers(members).map((member) => ({
     label: getMemberName(member, localizer),
     value: joinLabels([t(`people.${member.category}`), ...member.specialNeeds]),
     detail: member.healthNote,
   }));
-  const petRows = pets.map(({ name, species, weightKg }) => ({
-    label: name,
-    value: joinLabels([
-      t(`household.speciesNames.${species}`),
-      format.kilograms(toAmount(weightKg)),
-    ]),
+  const petRows = pets.map((pet) => ({
+    label: pet.name,
+    value: describePet(pet, localizer),
     detail: '',
   }));
   const treatments = joinLabels(household.treatments.map(({ name }) => name));

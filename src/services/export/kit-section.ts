@@ -2,6 +2,7 @@ import type { CalendarDate } from '@/domain/calendar-date';
 import { getCarryFirstAdvice } from '@/domain/carry-first';
 import type { KitSummary } from '@/domain/kit-summary';
 import { describeCoverage, joinLabels } from '@/i18n/household-labels';
+import { describeReadyCount } from '@/i18n/kit-labels';
 import type { Localizer } from '@/i18n/localizer';
 import { describeCarryFirst } from '@/i18n/target-labels';
 import { groupBy } from '@/lib/collections';
@@ -31,7 +32,7 @@ function renderKitTitle(summary: KitSummary, localizer: Localizer): Html {
   const { t, format } = localizer;
   const status = joinLabels([
     describeCoverage(summary.coverage, localizer),
-    t('kits.readyCount', { ready: summary.satisfiedCount, total: summary.entries.length }),
+    describeReadyCount(summary, localizer),
     format.percent(summary.percent),
   ]);
   return html`<h2>${t(`kits.names.${summary.kit.type}`)}</h2>
