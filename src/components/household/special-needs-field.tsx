@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { AddRow } from '@/components/ui/add-row';
 import { IconButton } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Field } from '@/components/ui/field';
 import { ListRow } from '@/components/ui/list-row';
 import { NameForm } from '@/components/ui/name-form';
@@ -13,6 +12,8 @@ import { RECORD_LIMITS } from '@/domain/limits';
 import { hasSourceStock } from '@/domain/updates/generated-items';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useAppState, useOverview } from '@/hooks/use-stores';
+
+import { RemoveSheet } from './remove-sheet';
 
 type SpecialNeedsFieldProps = {
   /** Null for a member who is not saved yet. */
@@ -85,10 +86,9 @@ export function SpecialNeedsField({
         </Sheet>
       )}
       {needToRemove !== null && (
-        <ConfirmSheet
-          title={t('household.removeTitle', { name: needToRemove })}
+        <RemoveSheet
+          name={needToRemove}
           message={t('household.removeStockMessage')}
-          confirmLabel={t('common.remove')}
           onConfirm={() => removeNeed(needToRemove)}
           onClose={() => setNeedToRemove(null)}
         />

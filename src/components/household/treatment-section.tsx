@@ -4,7 +4,6 @@ import { useState, type ReactNode } from 'react';
 import { AddRow } from '@/components/ui/add-row';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { NameForm } from '@/components/ui/name-form';
 import { Section } from '@/components/ui/section';
@@ -14,6 +13,8 @@ import type { Treatment } from '@/domain/schema';
 import { hasSourceStock } from '@/domain/updates/generated-items';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useActions, useOverview } from '@/hooks/use-stores';
+
+import { RemoveSheet } from './remove-sheet';
 
 type OpenSheet =
   | { type: 'edit'; treatment: Treatment | null }
@@ -87,10 +88,9 @@ export function TreatmentSection(): ReactNode {
         </Sheet>
       )}
       {sheet?.type === 'remove' && (
-        <ConfirmSheet
-          title={t('household.removeTitle', { name: sheet.treatment.name })}
+        <RemoveSheet
+          name={sheet.treatment.name}
           message={t('household.removeStockMessage')}
-          confirmLabel={t('common.remove')}
           onConfirm={() => removeTreatment(sheet.treatment)}
           onClose={closeSheet}
         />

@@ -1,5 +1,5 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
@@ -35,7 +35,7 @@ export function RemoveItemButton({ item, entry, exit }: RemoveItemButtonProps): 
   return (
     <Button
       variant="destructiveOutline"
-      icon={Trash}
+      icon={Trash2}
       label={t('item.delete')}
       onPress={() => exit.commitAndClose(() => deleteItem(item.id, { undoMessage }))}
     />
