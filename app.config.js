@@ -2,9 +2,10 @@ const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
 const { version } = require('./package.json');
+const { readColorToken } = require('./scripts/read-color-token');
 
 const APP_ID = 'app.tideover';
-const MOSS = '#44583A';
+const PRIMARY_COLOR = readColorToken('light', 'primary');
 const LOCALES_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
 
 const SUPPORTED_LOCALES = readdirSync(LOCALES_DIRECTORY, { withFileTypes: true })
@@ -54,7 +55,7 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  primaryColor: MOSS,
+  primaryColor: PRIMARY_COLOR,
   experiments: { reactCompiler: true },
   locales: Object.fromEntries(SUPPORTED_LOCALES.map(createLocaleEntry)),
   ios: {
@@ -70,7 +71,7 @@ module.exports = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: MOSS,
+      backgroundColor: PRIMARY_COLOR,
     },
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -84,7 +85,7 @@ module.exports = {
     'expo-router',
     'expo-iap',
     ['expo-localization', { supportedLocales: SUPPORTED_LOCALES }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: MOSS }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: PRIMARY_COLOR }],
     [
       'expo-image-picker',
       {
@@ -110,8 +111,11 @@ module.exports = {
       {
         image: './assets/splash-light.png',
         imageWidth: 180,
-        backgroundColor: '#F5F6F3',
-        dark: { image: './assets/splash-dark.png', backgroundColor: '#0C0F0B' },
+        backgroundColor: readColorToken('light', 'background'),
+        dark: {
+          image: './assets/splash-dark.png',
+          backgroundColor: readColorToken('dark', 'background'),
+        },
       },
     ],
   ],

@@ -4,17 +4,19 @@ const { readFileSync } = require('node:fs');
 const { chromium } = require('@playwright/test');
 
 const { findChromium } = require('./find-chromium');
+const { readColorToken } = require('./read-color-token');
 
-const MOSS = '#44583A';
-const LIGHT_MOSS = '#A3BC94';
+const PRIMARY = readColorToken('light', 'primary');
+const PRIMARY_FOREGROUND = readColorToken('light', 'primary-foreground');
+const DARK_PRIMARY = readColorToken('dark', 'primary');
 
 // markScale is the mark's share of the side. Android masks adaptive and splash icons to a circle.
 const IMAGES = [
-  { name: 'icon', size: 1024, markScale: 0.62, color: '#F5F8F2', background: MOSS },
-  { name: 'adaptive-icon', size: 1024, markScale: 0.44, color: '#F5F8F2' },
+  { name: 'icon', size: 1024, markScale: 0.62, color: PRIMARY_FOREGROUND, background: PRIMARY },
+  { name: 'adaptive-icon', size: 1024, markScale: 0.44, color: PRIMARY_FOREGROUND },
   { name: 'notification-icon', size: 96, markScale: 0.92, color: 'white' },
-  { name: 'splash-light', size: 1024, markScale: 0.68, color: MOSS },
-  { name: 'splash-dark', size: 1024, markScale: 0.68, color: LIGHT_MOSS },
+  { name: 'splash-light', size: 1024, markScale: 0.68, color: PRIMARY },
+  { name: 'splash-dark', size: 1024, markScale: 0.68, color: DARK_PRIMARY },
   { name: 'mark', size: 256, markScale: 1, color: 'white' },
 ];
 

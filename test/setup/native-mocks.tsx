@@ -1,6 +1,6 @@
-import { readFileSync } from 'node:fs';
-
 import { Uniwind } from 'uniwind';
+
+import { readColorTokens } from '../../scripts/read-color-token';
 
 jest.mock('@gorhom/bottom-sheet', () => require('./bottom-sheet-mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -19,9 +19,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 // Jest does not compile global.css, so the colour tokens that code reads are registered here.
-const css = readFileSync('global.css', 'utf8');
 for (const theme of ['light', 'dark'] as const) {
-  const declarations = css.split(`@variant ${theme}`)[1]?.split('}')[0] ?? '';
-  const tokens = [...declarations.matchAll(/(--[\w-]+): (.+);/g)].map((match) => match.slice(1));
-  Uniwind.updateCSSVariables(theme, Object.fromEntries(tokens));
+  Uniwind.updateCSSVariables(theme, readColorTokens(theme));
 }
