@@ -56,7 +56,6 @@ function createFakeDirectory(
       return [...new Set(relativePaths.map((relativePath) => relativePath.replace(/\/.*/, '')))];
     },
     getSize: (path) => getBytes(getUri(path)).length,
-    readText: async (path) => strFromU8(readFile(path)),
     readBytes: async (path) => readFile(path).slice(),
     readRange: async (path, offset, length) => readFile(path).slice(offset, offset + length),
     readBase64: async (path) => btoa(strFromU8(readFile(path), true)),

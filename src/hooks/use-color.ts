@@ -2,11 +2,9 @@ import { useCSSVariable } from 'uniwind';
 
 export type ColorToken =
   | 'background'
-  | 'card'
   | 'foreground'
   | 'muted-foreground'
   | 'muted'
-  | 'border'
   | 'primary'
   | 'primary-foreground'
   | 'warning'

@@ -15,7 +15,6 @@ export type FieldProps = {
 
 export type Form<Values> = {
   values: Values;
-  errors: FormErrors;
   isDirty: boolean;
   hasErrors: boolean;
   /** Also clears the errors of the changed fields. */
@@ -42,7 +41,6 @@ export function useForm<Values extends Record<string, unknown>>(
 
   return {
     values,
-    errors,
     isDirty: JSON.stringify(values) !== JSON.stringify(savedValues),
     hasErrors: Object.keys(errors).length > 0,
     setValues: mergeValues,

@@ -1,3 +1,5 @@
+import { strFromU8 } from 'fflate';
+
 import { isOnboarded } from '@/domain/initial-data';
 import { SCHEMA_VERSION } from '@/domain/schema';
 import { APP_DATA_KEY } from '@/services/storage/storage-keys';
@@ -35,7 +37,9 @@ function snapshotStorage({ keyValueStorage, files }: TestServices) {
 function readUnreadableFiles({ files: { privateDirectory } }: TestServices) {
   const names = privateDirectory.list(UNREADABLE_DIRECTORY);
   return Promise.all(
-    names.map((name) => privateDirectory.readText(`${UNREADABLE_DIRECTORY}/${name}`))
+    names.map(async (name) =>
+      strFromU8(await privateDirectory.readBytes(`${UNREADABLE_DIRECTORY}/${name}`))
+    )
   );
 }
 

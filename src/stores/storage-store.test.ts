@@ -1,3 +1,5 @@
+import { strFromU8 } from 'fflate';
+
 import { RECORD_LIMITS } from '@/domain/limits';
 import { saveTreatment, setDuration } from '@/domain/updates/household';
 import { APP_DATA_KEY } from '@/services/storage/storage-keys';
@@ -51,7 +53,7 @@ describe('save', () => {
     const { services, actions, getStorage } = await launchWithData(data);
     actions.setDuration(9);
     await getStorage().flush();
-    expect(await services.files.privateDirectory.readText(BACKUP_COPY_PATH)).toBe(
+    expect(strFromU8(await services.files.privateDirectory.readBytes(BACKUP_COPY_PATH))).toBe(
       services.keyValueStorage.values.get(APP_DATA_KEY)
     );
   });

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { strFromU8 } from 'fflate';
 
 import { createOverview } from '@/domain/overview';
 import { getEntryName } from '@/i18n/item-labels';
@@ -157,7 +158,9 @@ describe('export', () => {
 
     const { cacheDirectory, privateDirectory } = services.files;
     const [{ uri }] = services.shareSheet.sharedFiles;
-    const document = await cacheDirectory.readText(uri.replace(cacheDirectory.getUri(''), ''));
+    const document = strFromU8(
+      await cacheDirectory.readBytes(uri.replace(cacheDirectory.getUri(''), ''))
+    );
     const localizer = createLocalizer('en', 'L');
     const kitSections = document
       .split(/<h2>(?:Home kit|Go bag|Car kit|Workplace kit)<\/h2>/)

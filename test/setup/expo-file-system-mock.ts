@@ -53,7 +53,6 @@ class File extends Entry {
 
   create = () => fs.writeFileSync(this.uri, '', { flag: 'wx' });
   write = (content: string) => fs.writeFileSync(this.uri, content);
-  text = async () => fs.readFileSync(this.uri, 'utf8');
   base64 = async () => fs.readFileSync(this.uri, 'base64');
   bytes = async () => new Uint8Array(fs.readFileSync(this.uri));
 

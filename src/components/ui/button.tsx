@@ -94,7 +94,6 @@ type IconButtonProps = {
   accessibilityLabel: string;
   onPress: () => void;
   tone?: Tone;
-  isDisabled?: boolean;
   className?: string;
 };
 
@@ -103,18 +102,15 @@ export function IconButton({
   accessibilityLabel,
   onPress,
   tone,
-  isDisabled = false,
   className,
 }: IconButtonProps): ReactNode {
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      disabled={isDisabled}
       onPress={() => onPress()}
       className={mergeClasses(
         'size-12 items-center justify-center rounded-lg active:opacity-60',
-        isDisabled && 'opacity-40',
         className
       )}>
       <Icon icon={icon} tone={tone} size={22} />

@@ -7,7 +7,6 @@ export type FileDirectory = {
   list: (path: string) => string[];
   /** Size of the file in bytes. */
   getSize: (path: string) => number;
-  readText: (path: string) => Promise<string>;
   readBytes: (path: string) => Promise<Uint8Array>;
   /** Reads `length` bytes from `offset`, or fewer at the end of the file. */
   readRange: (path: string, offset: number, length: number) => Promise<Uint8Array>;

@@ -1,3 +1,5 @@
+import { strFromU8 } from 'fflate';
+
 import { createFakeFiles } from '../../../dev/fakes/fake-files';
 import { createPhoneFiles } from './phone-files';
 
@@ -12,7 +14,7 @@ describe.each([
 
   test('a write creates missing directories', async () => {
     await privateDirectory.write('a/b/file.txt', 'Ωμέγα');
-    expect(await privateDirectory.readText('a/b/file.txt')).toBe('Ωμέγα');
+    expect(strFromU8(await privateDirectory.readBytes('a/b/file.txt'))).toBe('Ωμέγα');
   });
 
   test('a write replaces longer content', async () => {
@@ -34,14 +36,14 @@ describe.each([
   });
 
   test('reading a missing file rejects', async () => {
-    await expect(privateDirectory.readText('a/missing')).rejects.toThrow('ENOENT');
+    await expect(privateDirectory.readBytes('a/missing')).rejects.toThrow('ENOENT');
   });
 
   test('moveFrom replaces the target and removes the source', async () => {
     await cacheDirectory.write('source', 'new');
     await privateDirectory.write('a/file', 'old');
     await privateDirectory.moveFrom(cacheDirectory.getUri('source'), 'a/file');
-    expect(await privateDirectory.readText('a/file')).toBe('new');
+    expect(strFromU8(await privateDirectory.readBytes('a/file'))).toBe('new');
     expect(cacheDirectory.exists('source')).toBe(false);
   });
 

@@ -48,7 +48,6 @@ function createPhoneDirectory(root: Directory): FileDirectory {
       return directory.exists ? directory.list().map((entry) => entry.name) : [];
     },
     getSize: (path) => getFile(path).size,
-    readText: async (path) => getFile(path).text(),
     readBytes: async (path) => getFile(path).bytes(),
     readRange: async (path, offset, length) =>
       withHandle(getFile(path), FileMode.ReadOnly, (handle) => {

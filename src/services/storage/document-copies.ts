@@ -19,7 +19,7 @@ export async function readCopy(
   const { privateDirectory } = services.files;
   const path = COPY_PATHS[copyName];
   if (!privateDirectory.exists(path)) return null;
-  // On iOS `readText` rejects a file that ends inside a character, which would pass for an I/O error.
+  // On iOS `File.text` rejects a file that ends inside a character, which looks like an I/O error.
   return new TextDecoder().decode(await privateDirectory.readBytes(path));
 }
 
