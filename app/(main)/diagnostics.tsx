@@ -1,1 +1,1 @@
-export { DiagnosticsScreen as default } from '@/components/storage/diagnostics-screen';
+export { DiagnosticsScreen as default } from '@/components/settings/diagnostics-screen';

@@ -3,12 +3,8 @@ import type { Coverage } from '@/domain/coverage';
 import { countPeople, type NumberedMember, type PersonCounts } from '@/domain/people';
 import type { Pet } from '@/domain/schema';
 
+import { joinLabels } from './join-labels';
 import type { Localizer } from './localizer';
-
-/** Joins independent labels for one line of secondary text. Empty labels are left out. */
-export function joinLabels(labels: readonly (string | null)[]): string {
-  return labels.filter(Boolean).join(' · ');
-}
 
 export function getMemberName(member: NumberedMember, { t }: Localizer): string {
   return member.name || t(`people.numbered.${member.category}`, { number: member.ordinal });

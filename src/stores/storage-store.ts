@@ -11,7 +11,7 @@ import {
   type OpenResult,
   type StorageNotice,
 } from '@/services/storage/document-storage';
-import { removeTransferFiles } from '@/services/storage/erase-data';
+import { removeTransferFiles } from '@/services/storage/transfer-files';
 
 import { createFreshData, type AppStore } from './app-store';
 import type { DiagnosticsStore } from './diagnostics-store';

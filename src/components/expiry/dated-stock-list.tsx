@@ -8,8 +8,8 @@ import { ListRow } from '@/components/ui/list-row';
 import type { DatedStock } from '@/domain/expiry';
 import { useIsLargeText } from '@/hooks/use-is-large-text';
 import { useLocalizer } from '@/hooks/use-localizer';
-import { joinLabels } from '@/i18n/household-labels';
 import { getFullStockName } from '@/i18n/item-labels';
+import { joinLabels } from '@/i18n/join-labels';
 
 import { ExpiryBadge } from './expiry-badge';
 import { ReplaceSheet } from './replace-sheet';

@@ -5,8 +5,8 @@ import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { SearchField } from '@/components/ui/search-field';
 import { Section } from '@/components/ui/section';
-import { SearchField } from '@/components/ui/text-field';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLocalizer } from '@/hooks/use-localizer';
 

@@ -10,8 +10,8 @@ import type { TemplateKey } from '@/domain/item-templates';
 import { listRelatedEntries, type RelatedEntry } from '@/domain/related-entries';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useOverview } from '@/hooks/use-stores';
-import { joinLabels } from '@/i18n/household-labels';
 import { getEntryName } from '@/i18n/item-labels';
+import { joinLabels } from '@/i18n/join-labels';
 
 function RelatedItemRow({ entry, kit, locations }: RelatedEntry): ReactNode {
   const localizer = useLocalizer();

@@ -3,7 +3,7 @@ import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
 
 import { HouseholdCard } from '@/components/household/household-card';
-import { WhoLeftBanner } from '@/components/household/member-section';
+import { WhoLeftBanner } from '@/components/household/who-left-banner';
 import { Screen } from '@/components/layout/screen';
 import { Button } from '@/components/ui/button';
 import { APP_NAME } from '@/constants/brand';

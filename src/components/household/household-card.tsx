@@ -7,7 +7,8 @@ import { ListRow } from '@/components/ui/list-row';
 import { toAmount } from '@/domain/amount';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useOverview } from '@/hooks/use-stores';
-import { describePeople, joinLabels } from '@/i18n/household-labels';
+import { describePeople } from '@/i18n/household-labels';
+import { joinLabels } from '@/i18n/join-labels';
 
 /** The household in one row, which opens it. */
 export function HouseholdCard(): ReactNode {

@@ -1,7 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 
-import { LockedCard } from '@/components/layout/premium-gate';
+import { LockedCard } from '@/components/layout/locked-card';
 import { Screen } from '@/components/layout/screen';
 import { ListCard } from '@/components/ui/card';
 import { Stepper } from '@/components/ui/stepper';

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { ExpiryField } from '@/components/expiry/expiry-field';
 import { FormScreen } from '@/components/layout/form-screen';
-import { LockedCard } from '@/components/layout/premium-gate';
+import { LockedCard } from '@/components/layout/locked-card';
 import { Banner } from '@/components/ui/banner';
 import { TextField } from '@/components/ui/text-field';
 import type { Measure } from '@/domain/amount';

@@ -9,8 +9,8 @@ import type { Item } from '@/domain/schema';
 import { calculateStockAmount, isExpired, isSinglePiece } from '@/domain/stock';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useStores } from '@/hooks/use-stores';
-import { joinLabels } from '@/i18n/household-labels';
 import { getStockName } from '@/i18n/item-labels';
+import { joinLabels } from '@/i18n/join-labels';
 
 import { ItemDetails } from './item-details';
 import type { KitSheet } from './kit-rows';

@@ -8,7 +8,7 @@ import type { Item } from '@/domain/schema';
 import { isExpired } from '@/domain/stock';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useActions, useAppState } from '@/hooks/use-stores';
-import { joinLabels } from '@/i18n/household-labels';
+import { joinLabels } from '@/i18n/join-labels';
 
 import { ItemDetails } from './item-details';
 import type { KitSheet } from './kit-rows';

@@ -2,9 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ListRow } from '@/components/ui/list-row';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useIsPremium } from '@/hooks/use-stores';
 import { openPaywall } from '@/lib/navigation';
@@ -34,26 +32,4 @@ export function PremiumGate({
   ...text
 }: LockedScreenProps & { children: ReactNode }): ReactNode {
   return useIsPremium() ? children : <LockedScreen {...text} />;
-}
-
-/** Takes the place of premium controls on a free screen. */
-export function LockedCard({
-  title,
-  description,
-}: {
-  title?: string;
-  description: string;
-}): ReactNode {
-  const { t } = useLocalizer();
-  return (
-    <ListCard>
-      <ListRow
-        icon={Lock}
-        iconTone="muted"
-        title={title ?? t('locked.unlock')}
-        description={description}
-        onPress={openPaywall}
-      />
-    </ListCard>
-  );
 }

@@ -9,9 +9,9 @@ import { SheetProvider } from '@/components/ui/sheet-provider';
 import { isOnboarded } from '@/domain/initial-data';
 import { useColor } from '@/hooks/use-color';
 import { useAppState, useStores } from '@/hooks/use-stores';
+import { useUndoTimeout } from '@/hooks/use-undo-timeout';
 
 import { LimitSheet } from './limit-sheet';
-import { useUndoTimeout } from './undo-bar';
 
 /** Applies the user's theme setting and returns the matching theme for the navigators. */
 function useNavigationTheme(): Theme {

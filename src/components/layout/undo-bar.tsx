@@ -1,27 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Pressable, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useAppState } from '@/hooks/use-stores';
-
-const UNDO_TIMEOUT_MS = 8000;
-
-/** Announces each Undo offer and withdraws it after a few seconds, across screen changes. */
-export function useUndoTimeout(): void {
-  const { t } = useLocalizer();
-  const undoOffer = useAppState((state) => state.undoOffer);
-  const dismissUndoOffer = useAppState((state) => state.dismissUndoOffer);
-  useEffect(() => {
-    if (!undoOffer) return undefined;
-    AccessibilityInfo.announceForAccessibility(
-      `${undoOffer.message}\n${t('common.undoAvailable')}`
-    );
-    const timeout = setTimeout(dismissUndoOffer, UNDO_TIMEOUT_MS);
-    return () => clearTimeout(timeout);
-  }, [undoOffer, dismissUndoOffer, t]);
-}
 
 export function UndoBar(): ReactNode {
   const { t } = useLocalizer();

@@ -3,7 +3,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LockedCard } from '@/components/layout/premium-gate';
+import { LockedCard } from '@/components/layout/locked-card';
 import { Screen } from '@/components/layout/screen';
 import { PhotoSection } from '@/components/photos/photo-section';
 import { Button } from '@/components/ui/button';

@@ -3,7 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 
-import { LockedCard } from '@/components/layout/premium-gate';
+import { LockedCard } from '@/components/layout/locked-card';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';

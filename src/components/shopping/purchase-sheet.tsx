@@ -17,8 +17,8 @@ import {
   type ShoppingLine,
 } from '@/domain/shopping-list';
 import { useLocalizer } from '@/hooks/use-localizer';
-import { joinLabels } from '@/i18n/household-labels';
 import { getEntryName } from '@/i18n/item-labels';
+import { joinLabels } from '@/i18n/join-labels';
 
 import { describeFoodPack, describeOutcome, describeTotal } from './shopping-labels';
 

@@ -4,8 +4,8 @@ import {
   countLinePacks,
   type ShoppingLine,
 } from '@/domain/shopping-list';
-import { joinLabels } from '@/i18n/household-labels';
 import { describePacks, getEntryName, getStockName } from '@/i18n/item-labels';
+import { joinLabels } from '@/i18n/join-labels';
 import type { Localizer } from '@/i18n/localizer';
 
 function describePackCount(

@@ -7,8 +7,8 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { ShoppingLine } from '@/domain/shopping-list';
 import { useLocalizer } from '@/hooks/use-localizer';
-import { joinLabels } from '@/i18n/household-labels';
 import { getEntryName } from '@/i18n/item-labels';
+import { joinLabels } from '@/i18n/join-labels';
 
 import {
   describeFoodPack,

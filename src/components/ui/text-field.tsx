@@ -1,5 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
@@ -8,9 +6,7 @@ import type { FieldError } from '@/domain/form-fields';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { mergeClasses } from '@/lib/class-names';
 
-import { IconButton } from './button';
 import { Field } from './field';
-import { Icon } from './icon';
 import { Text } from './text';
 
 type InputProps = TextInputProps & {
@@ -88,35 +84,5 @@ export function TextField({
         {trailing}
       </View>
     </Field>
-  );
-}
-
-type SearchFieldProps = { label: string; value: string; onChangeText: (text: string) => void };
-
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
-  const { t } = useLocalizer();
-  return (
-    <View className={mergeClasses(INPUT_FRAME_CLASSES, 'pl-3')}>
-      <Icon icon={Search} tone="muted" />
-      <Input
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        value={value}
-        onChangeText={onChangeText}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="search"
-        className="min-w-0 flex-1 px-3"
-      />
-      {value !== '' && (
-        <IconButton
-          icon={X}
-          tone="muted"
-          accessibilityLabel={t('common.clearSearch')}
-          onPress={() => onChangeText('')}
-        />
-      )}
-    </View>
   );
 }

@@ -10,6 +10,9 @@ export type UpdateContext = { now: Date; createId: () => string };
 /** Returns the next stored data, without mutating `data`. */
 export type Update<Input> = (data: AppData, input: Input, context: UpdateContext) => AppData;
 
+/** A record whose `id` is null is new. */
+export type Draft<Value extends { id: string }> = Omit<Value, 'id'> & { id: string | null };
+
 export type UpdateResult = { data: AppData } | { exceededLimit: RecordLimit };
 
 function findExceededLimit(data: AppData): RecordLimit | undefined {

@@ -3,11 +3,8 @@ import { removeById, upsertById } from '@/lib/collections';
 import type { PersonCategory } from '../enums';
 import { COUNT_FIELDS } from '../people';
 import type { AppData, Pet, Treatment } from '../schema';
-import type { Update } from './apply-update';
+import type { Draft, Update } from './apply-update';
 import { syncGeneratedItems } from './generated-items';
-
-/** A record whose `id` is null is new. */
-export type Draft<Value extends { id: string }> = Omit<Value, 'id'> & { id: string | null };
 
 export function changeHousehold(data: AppData, changes: Partial<AppData['household']>): AppData {
   return { ...data, household: { ...data.household, ...changes } };

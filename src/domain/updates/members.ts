@@ -3,9 +3,9 @@ import { removeById, upsertById } from '@/lib/collections';
 import { PERSON_CATEGORIES } from '../enums';
 import { COUNT_FIELDS, countMembers, isLastAdult, type PersonCounts } from '../people';
 import type { AppData, Member } from '../schema';
-import type { Update, UpdateContext } from './apply-update';
+import type { Draft, Update, UpdateContext } from './apply-update';
 import { syncGeneratedItems } from './generated-items';
-import { changeHousehold, type Draft } from './household';
+import { changeHousehold } from './household';
 
 /**
  * Stores `members` and writes the counts back. In a category with surplus members, a removal

@@ -1,8 +1,7 @@
 import { removeById, upsertById } from '@/lib/collections';
 
 import type { PlanEntry } from '../schema';
-import type { Update } from './apply-update';
-import type { Draft } from './household';
+import type { Draft, Update } from './apply-update';
 
 export const savePlanEntry: Update<Draft<PlanEntry>> = (data, draft, { createId }) => ({
   ...data,

@@ -1,6 +1,7 @@
 import { numberMembers } from '@/domain/people';
 import type { AppData } from '@/domain/schema';
-import { describePeople, describePet, getMemberName, joinLabels } from '@/i18n/household-labels';
+import { describePeople, describePet, getMemberName } from '@/i18n/household-labels';
+import { joinLabels } from '@/i18n/join-labels';
 import type { Localizer } from '@/i18n/localizer';
 
 import { html, type Html } from './html';

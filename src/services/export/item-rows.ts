@@ -4,8 +4,8 @@ import type { KitEntry } from '@/domain/kit-summary';
 import type { Item } from '@/domain/schema';
 import { isExpired } from '@/domain/stock';
 import type { Target } from '@/domain/targets';
-import { joinLabels } from '@/i18n/household-labels';
 import { describePacks, getEntryName, getStockName } from '@/i18n/item-labels';
+import { joinLabels } from '@/i18n/join-labels';
 import type { Localizer } from '@/i18n/localizer';
 import { describeTarget, getTargetNote } from '@/i18n/target-labels';
 

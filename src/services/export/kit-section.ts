@@ -1,7 +1,8 @@
 import type { CalendarDate } from '@/domain/calendar-date';
 import { getCarryFirstAdvice } from '@/domain/carry-first';
 import type { KitSummary } from '@/domain/kit-summary';
-import { describeCoverage, joinLabels } from '@/i18n/household-labels';
+import { describeCoverage } from '@/i18n/household-labels';
+import { joinLabels } from '@/i18n/join-labels';
 import { describeReadyCount } from '@/i18n/kit-labels';
 import type { Localizer } from '@/i18n/localizer';
 import { describeCarryFirst } from '@/i18n/target-labels';

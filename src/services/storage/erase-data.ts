@@ -3,20 +3,8 @@ import { removeCachedCopies } from '../photos/photo-files';
 import { PHOTO_DIRECTORY } from '../photos/photo-paths';
 import { COPY_NAMES, removeCopy, type StorageServices } from './document-copies';
 import { DIAGNOSTICS_KEY } from './storage-keys';
-import {
-  ERASE_MARKER_PATH,
-  EXPORTS_DIRECTORY,
-  PICKED_FILES_DIRECTORY,
-  UNREADABLE_DIRECTORY,
-} from './storage-paths';
-
-// expo-print renders into Print.
-const TRANSFER_DIRECTORIES = [EXPORTS_DIRECTORY, PICKED_FILES_DIRECTORY, 'Print'];
-
-/** Removes the cached PDFs and backup archives. */
-export async function removeTransferFiles({ cacheDirectory }: Files): Promise<void> {
-  for (const path of TRANSFER_DIRECTORIES) await cacheDirectory.remove(path);
-}
+import { ERASE_MARKER_PATH, UNREADABLE_DIRECTORY } from './storage-paths';
+import { removeTransferFiles } from './transfer-files';
 
 export function hasEraseMarker({ privateDirectory }: Files): boolean {
   return privateDirectory.exists(ERASE_MARKER_PATH);
