@@ -26,7 +26,7 @@ async function renderWithFault(fault: Parameters<typeof seedStorage>[2]) {
 
 /** Saves a backup of the premium sample, then opens Load a backup on a phone that holds `data`. */
 async function pickPremiumBackup(data?: typeof familyData) {
-  const source = await renderApp({ data: premiumData, url: '/backup/save' });
+  const source = await renderApp({ data: premiumData, url: '/save-backup' });
   await pressButton('Save or share the file');
   const { uri } = requireValue(source.services.shareSheet.sharedFiles[0]);
   const archive = requireValue(source.services.files.contents.get(uri));

@@ -41,7 +41,7 @@ export function DataSection(): ReactNode {
         <ListRow
           icon={FileUp}
           title={t('backup.saveTitle')}
-          onPress={() => router.navigate('/backup/save')}
+          onPress={() => router.navigate('/save-backup')}
         />
         <ListRow
           icon={FileDown}
