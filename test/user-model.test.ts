@@ -58,7 +58,7 @@ const INDEXED_STEPS = {
     const photo = pickRecord(getOverview(phone).data.docPhotos, index);
     return photo && phone.stores.photoStore.getState().deletePhoto(photo.id);
   },
-  returnLater: ({ services, stores }, index) => {
+  advanceClock: ({ services, stores }, index) => {
     services.setCurrentTime(addHours(services.getCurrentTime(), index % 1500));
     services.notifications.deliverDue(services.getCurrentTime());
     stores.appStore.getState().refreshToday();

@@ -25,7 +25,7 @@ const ROUNDING_FUNCTIONS: Record<Rounding, (value: number) => number> = {
   down: Math.floor,
 };
 
-/** Returns `amount` in whole units, rounded to `decimalCount` decimals. */
+/** Returns `amount` in units, rounded to `decimalCount` decimals. */
 export function roundAmount(amount: Amount, decimalCount: number, rounding: Rounding): number {
   const scale = 10 ** decimalCount;
   return ROUNDING_FUNCTIONS[rounding]((amount * scale) / AMOUNT_SCALE) / scale;

@@ -43,14 +43,14 @@ export type Autonomy = Record<GaugeSupply, SupplyAutonomy> & {
 
 function calculateAutonomy(kit: KitSummary, heldAmounts: Record<GaugeSupply, Amount>): Autonomy {
   const durationDays = kit.coverage.days;
-  const describeSupply = (supply: GaugeSupply): SupplyAutonomy => {
+  const calculateSupplyAutonomy = (supply: GaugeSupply): SupplyAutonomy => {
     const heldAmount = heldAmounts[supply];
     const dailyAmount = calculateTarget(supply, kit.coverage).baseAmount;
     const hours = calculateSupplyHours(heldAmount, dailyAmount, durationDays);
     return { heldAmount, dailyAmount, hours };
   };
-  const water = describeSupply('water');
-  const food = describeSupply('food');
+  const water = calculateSupplyAutonomy('water');
+  const food = calculateSupplyAutonomy('food');
   const shorterSupply = water.hours < food.hours ? 'water' : 'food';
   return {
     water,

@@ -2,7 +2,7 @@ import { LANGUAGE_NAMES, LANGUAGES, type Language } from './languages';
 import { foldText } from './text';
 
 // Lets someone find a language whose script their keyboard cannot type.
-const LATIN_NAMES: Record<Language, string> = {
+const SEARCH_ALIASES: Record<Language, string> = {
   be: 'Belarusian',
   bg: 'Bulgarian',
   bs: 'Bosnian',
@@ -49,7 +49,7 @@ const LATIN_NAMES: Record<Language, string> = {
 export function searchLanguages(query: string): Language[] {
   const foldedQuery = foldText(query.trim());
   return LANGUAGES.filter((language) =>
-    foldText(`${LANGUAGE_NAMES[language]} ${LATIN_NAMES[language]} ${language}`).includes(
+    foldText(`${LANGUAGE_NAMES[language]} ${SEARCH_ALIASES[language]} ${language}`).includes(
       foldedQuery
     )
   );

@@ -82,14 +82,14 @@ export function createPackSchema(values: PackFormValues, storedPack: Pack | null
 }
 
 /** A figure that was probably typed in another unit, with the pack that this reading gives. */
-export type UnitDoubt = {
+export type UnitMismatch = {
   suspectedUnit: 'millilitres' | 'kilojoules';
   typedValue: number;
   convertedPack: Pack;
 };
 
-/** A size that is already stored was confirmed before, and raises no doubt. */
-export function findUnitDoubt(pack: Pack, storedPack: Pack | null): UnitDoubt | null {
+/** A size that is already stored was confirmed before, and is not reported. */
+export function findUnitMismatch(pack: Pack, storedPack: Pack | null): UnitMismatch | null {
   if (pack.unitKind === 'L' && getContainerSize(pack) > MAX_PLAUSIBLE_CONTAINER_SIZE) {
     if (pack.unitSize === storedPack?.unitSize) return null;
     const typedValue = getContainerSize(pack);

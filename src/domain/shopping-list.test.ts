@@ -11,7 +11,7 @@ import {
   type TestHousehold,
 } from '../../test/builders';
 import {
-  calculatePurchaseOutcome,
+  calculateAutonomyGain,
   changeSharePackCount,
   countLinePacks,
   createShoppingList,
@@ -121,10 +121,10 @@ test('the shares add up to the missing count on Home', () => {
   );
 });
 
-describe('calculatePurchaseOutcome', () => {
+describe('calculateAutonomyGain', () => {
   test('buying the water takes 10 L from 26 h to 72 h', () => {
-    const outcome = calculatePurchaseOutcome(getWaterLine(createHouseholdWithTenLitres()));
-    expect(outcome).toEqual({ supply: 'water', currentHours: 26, nextHours: 72 });
+    const gain = calculateAutonomyGain(getWaterLine(createHouseholdWithTenLitres()));
+    expect(gain).toEqual({ supply: 'water', currentHours: 26, nextHours: 72 });
   });
 
   test('follows a changed amount', () => {
@@ -134,12 +134,12 @@ describe('calculatePurchaseOutcome', () => {
       household.getItem('home', 'water').id,
       6
     );
-    expect(calculatePurchaseOutcome(line)?.nextHours).toBe(50);
+    expect(calculateAutonomyGain(line)?.nextHours).toBe(50);
   });
 
   test('is null when only the go bag lacks the supply', () => {
     const household = createFreeHousehold();
     household.editItem('home', 'water', { heldCount: 18 });
-    expect(calculatePurchaseOutcome(getWaterLine(household))).toBeNull();
+    expect(calculateAutonomyGain(getWaterLine(household))).toBeNull();
   });
 });

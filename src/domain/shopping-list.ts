@@ -104,10 +104,10 @@ export function changeSharePackCount(
   return { ...line, shares };
 }
 
-export type PurchaseOutcome = { supply: GaugeSupply; currentHours: number; nextHours: number };
+export type AutonomyGain = { supply: GaugeSupply; currentHours: number; nextHours: number };
 
 /** How buying `line` changes the gauge's water or food hours. Null when it changes neither. */
-export function calculatePurchaseOutcome(line: ShoppingLine): PurchaseOutcome | null {
+export function calculateAutonomyGain(line: ShoppingLine): AutonomyGain | null {
   const supply = GAUGE_SUPPLIES.find((key) => key === line.entry.item.templateKey);
   const homeShare = line.shares.find(({ summary }) => summary.kit.type === 'home');
   if (!supply || !homeShare) return null;

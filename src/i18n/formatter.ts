@@ -102,11 +102,11 @@ export function createFormatter(t: TFunction, language: Language, unit: VolumeUn
       const { measure } = target;
       const roundedHeld = roundForDisplay(heldAmount, measure, getHeldRounding(measure));
       // An unmet target must not read as met: "7 of 7.1 gal", never "7.1 of 7.1 gal".
-      const looksMet =
+      const roundsToTarget =
         heldAmount < target.amount &&
         roundedHeld >= roundForDisplay(target.amount, measure, 'nearest');
       const held = formatNumber(
-        looksMet ? roundForDisplay(heldAmount, measure, 'down') : roundedHeld
+        roundsToTarget ? roundForDisplay(heldAmount, measure, 'down') : roundedHeld
       );
       return measure === 'days'
         ? t('units.progressDays', { held, count: fromAmount(target.amount) })

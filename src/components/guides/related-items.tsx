@@ -19,13 +19,13 @@ function RelatedItemRow({ entry, kit, locations }: RelatedEntry): ReactNode {
   const { item, target, heldAmount, isSatisfied } = entry;
   const isAbsent = !isSatisfied && heldAmount === 0;
   const isKitNamed = kit.type !== 'home' || locations.length === 0;
-  const whereabouts = joinLabels([isKitNamed ? t(`kits.names.${kit.type}`) : null, ...locations]);
+  const locationLabel = joinLabels([isKitNamed ? t(`kits.names.${kit.type}`) : null, ...locations]);
   return (
     <ListRow
       icon={getItemIcon(item)}
       iconTone={isAbsent ? 'muted' : 'primary'}
       title={getEntryName(entry, localizer)}
-      description={isAbsent ? undefined : whereabouts}
+      description={isAbsent ? undefined : locationLabel}
       onPress={() => router.navigate(`/item/${item.id}`)}>
       {!isSatisfied && (
         <Text variant="secondary" tone="warning" weight="semibold">

@@ -10,7 +10,7 @@ import type { Measure } from '@/domain/amount';
 import type { UnitKind } from '@/domain/enums';
 import type { Pack } from '@/domain/item-factory';
 import { createItemSchema } from '@/domain/item-form';
-import { findUnitDoubt, type UnitDoubt } from '@/domain/pack-form';
+import { findUnitMismatch, type UnitMismatch } from '@/domain/pack-form';
 import { isExpired } from '@/domain/stock';
 import type { ItemFields } from '@/domain/updates/items';
 import { useForm } from '@/hooks/use-form';
@@ -26,7 +26,7 @@ import { LocationField } from './location-field';
 import { PresetChips } from './preset-chips';
 import { RemoveItemButton } from './remove-item-button';
 import { SizeFields } from './size-fields';
-import { UnitDoubtSheet } from './unit-doubt-sheet';
+import { UnitMismatchSheet } from './unit-mismatch-sheet';
 
 // A custom item in pieces is a tick item, which has no measure.
 const CUSTOM_MEASURES: Record<UnitKind, Measure | null> = {
@@ -43,13 +43,16 @@ export function ItemEditor({ subject }: { subject: ItemSubject }): ReactNode {
   const { kit, item, entry } = subject;
   const form = useForm(createFormValues(subject, data.settings.unit, localizer));
   const exit = useFormExit(form.isDirty);
-  const [question, setQuestion] = useState<{ doubt: UnitDoubt; fields: ItemFields } | null>(null);
+  const [pendingMismatch, setPendingMismatch] = useState<{
+    mismatch: UnitMismatch;
+    fields: ItemFields;
+  } | null>(null);
   const isPremium = data.settings.premium;
   const parent = entry?.target ? entry.item : null;
   const measure = entry?.target?.measure ?? CUSTOM_MEASURES[form.values.unitKind];
 
   function commitFields(fields: ItemFields): void {
-    setQuestion(null);
+    setPendingMismatch(null);
     const draft = {
       itemId: item?.id ?? null,
       kitId: kit.id,
@@ -68,8 +71,8 @@ export function ItemEditor({ subject }: { subject: ItemSubject }): ReactNode {
     const options = { storedPack: item, isCounted: measure !== null, builtInName, isPremium };
     const fields = form.validate(createItemSchema(form.values, options));
     if (!fields) return;
-    const doubt = findUnitDoubt(fields, item);
-    if (doubt) setQuestion({ doubt, fields });
+    const mismatch = findUnitMismatch(fields, item);
+    if (mismatch) setPendingMismatch({ mismatch, fields });
     else commitFields(fields);
   }
 
@@ -113,14 +116,18 @@ export function ItemEditor({ subject }: { subject: ItemSubject }): ReactNode {
         <LockedCard description={t('locked.expiry')} />
       )}
       {item && entry && <RemoveItemButton item={item} entry={entry} exit={exit} />}
-      {question && (
-        <UnitDoubtSheet
-          doubt={question.doubt}
-          typedPack={question.fields}
+      {pendingMismatch && (
+        <UnitMismatchSheet
+          mismatch={pendingMismatch.mismatch}
+          typedPack={pendingMismatch.fields}
           onChoose={(pack: Pack) =>
-            commitFields({ ...question.fields, ...pack, presetKey: question.fields.presetKey })
+            commitFields({
+              ...pendingMismatch.fields,
+              ...pack,
+              presetKey: pendingMismatch.fields.presetKey,
+            })
           }
-          onClose={() => setQuestion(null)}
+          onClose={() => setPendingMismatch(null)}
         />
       )}
     </FormScreen>

@@ -11,8 +11,8 @@ import { goBack } from '@/lib/navigation';
 
 export type ScreenHeaderProps = {
   /**
-   * `tab` and `root` have a large title and no way back, `stack` has a back button, and `modal` a
-   * large title with a close button.
+   * `tab` has a large title and no back button, `stack` a back button, and `modal` a large title
+   * with a close button. `root` takes no `title` and has no header.
    */
   kind?: 'tab' | 'root' | 'stack' | 'modal';
   title?: string;

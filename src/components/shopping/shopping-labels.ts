@@ -1,9 +1,5 @@
 import { toAmount } from '@/domain/amount';
-import {
-  calculatePurchaseOutcome,
-  countLinePacks,
-  type ShoppingLine,
-} from '@/domain/shopping-list';
+import { calculateAutonomyGain, countLinePacks, type ShoppingLine } from '@/domain/shopping-list';
 import { describePacks, getEntryName, getStockName } from '@/i18n/item-labels';
 import { joinLabels } from '@/i18n/join-labels';
 import type { Localizer } from '@/i18n/localizer';
@@ -45,11 +41,11 @@ export function describeShares(line: ShoppingLine, localizer: Localizer): string
 }
 
 export function describeOutcome(line: ShoppingLine, { t, format }: Localizer): string | null {
-  const outcome = calculatePurchaseOutcome(line);
-  if (!outcome) return null;
-  return t(`shopping.outcomes.${outcome.supply}`, {
-    current: format.hours(outcome.currentHours),
-    next: format.hours(outcome.nextHours),
+  const gain = calculateAutonomyGain(line);
+  if (!gain) return null;
+  return t(`shopping.outcomes.${gain.supply}`, {
+    current: format.hours(gain.currentHours),
+    next: format.hours(gain.nextHours),
   });
 }
 

@@ -15,7 +15,7 @@ import { useActions, useOverview, useServices } from '@/hooks/use-stores';
 import { getEntryName } from '@/i18n/item-labels';
 import { goBack } from '@/lib/navigation';
 
-import { PurchaseSheet } from './purchase-sheet';
+import { MarkBoughtSheet } from './mark-bought-sheet';
 import { formatShoppingText } from './shopping-labels';
 import { ShoppingRow } from './shopping-row';
 
@@ -88,7 +88,7 @@ export function ShoppingScreen(): ReactNode {
         )}
       />
       {openLine && (
-        <PurchaseSheet
+        <MarkBoughtSheet
           line={openLine}
           onMarkBought={markBought}
           onClose={() => setOpenLine(null)}

@@ -15,7 +15,7 @@ import {
   type BillingResult,
   type StorePurchase,
 } from './billing';
-import { mapPurchaseError, mapPurchases, type PurchaseOutcome } from './iap-results';
+import { mapPurchaseError, mapPurchases, type IapResult } from './iap-results';
 
 /** How long to wait for an event after `requestPurchase` has resolved without a purchase. */
 const PURCHASE_EVENT_TIMEOUT_MS = 60_000;
@@ -29,7 +29,7 @@ async function findOwnedPurchase(): Promise<BillingResult> {
 export function createIapBilling(onPurchase: (purchase: StorePurchase) => void): IapBilling {
   let isListening = false;
   /** Settles the latest `buy`. An outcome can arrive by event and by promise; the first one wins. */
-  let settleRequest: ((outcome: PurchaseOutcome) => void) | undefined;
+  let settleRequest: ((outcome: IapResult) => void) | undefined;
 
   function handlePurchaseEvent(purchase: Purchase): void {
     const result = mapPurchases([purchase]);
@@ -48,9 +48,9 @@ export function createIapBilling(onPurchase: (purchase: StorePurchase) => void):
     if (!(await initConnection())) throw new Error('initConnection resolved false');
   }
 
-  function requestPremium(): Promise<PurchaseOutcome> {
+  function requestPremium(): Promise<IapResult> {
     let timeoutId: ReturnType<typeof setTimeout> | undefined;
-    return new Promise<PurchaseOutcome>((resolve) => {
+    return new Promise<IapResult>((resolve) => {
       settleRequest = resolve;
       requestPurchase({
         type: 'in-app',

@@ -2,9 +2,9 @@ import { ErrorCode, finishTransaction, type Purchase } from 'expo-iap';
 
 import { PREMIUM_PRODUCT_ID, type BillingResult, type StorePurchase } from './billing';
 
-export type PurchaseOutcome = BillingResult | { status: 'alreadyOwned' };
+export type IapResult = BillingResult | { status: 'alreadyOwned' };
 
-type ErrorStatus = Exclude<PurchaseOutcome['status'], 'purchased'>;
+type ErrorStatus = Exclude<IapResult['status'], 'purchased'>;
 
 // Any other code leaves the payment's state unknown, and maps to `unavailable`.
 const STATUS_BY_ERROR_CODE = new Map<unknown, ErrorStatus>([
@@ -21,7 +21,7 @@ const STATUS_BY_ERROR_CODE = new Map<unknown, ErrorStatus>([
 ]);
 
 /** Maps a rejection or a `purchaseErrorListener` event. */
-export function mapPurchaseError(error: unknown): PurchaseOutcome {
+export function mapPurchaseError(error: unknown): IapResult {
   const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : null;
   return { status: STATUS_BY_ERROR_CODE.get(code) ?? 'unavailable' };
 }

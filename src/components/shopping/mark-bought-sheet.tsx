@@ -120,7 +120,7 @@ function PurchaseForm({ line, onMarkBought }: PurchaseFormProps): ReactNode {
 }
 
 /** Marks one line as bought, with the user's own amount for each kit. */
-export function PurchaseSheet({
+export function MarkBoughtSheet({
   onClose,
   ...formProps
 }: PurchaseFormProps & { onClose: () => void }): ReactNode {
