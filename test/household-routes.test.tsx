@@ -16,7 +16,7 @@ import { enterText, pressButton, pressControl } from './interactions';
 import { renderApp } from './render-app';
 
 function openHouseholdScreen(data) {
-  return renderApp({ data, url: '/household', now: NOW });
+  return renderApp({ data, url: '/household' });
 }
 
 describe('free household', () => {
@@ -81,7 +81,7 @@ describe('premium household', () => {
     const household = openHousehold(removePremium(createPremiumHousehold().getData()));
     household.runUpdate(setPersonCount, { category: 'child', count: 0 });
     buyPremium(household);
-    await renderApp({ data: household.getData(), now: NOW });
+    await renderApp({ data: household.getData() });
     expect(screen.getByText('Who has left?')).toBeVisible();
   });
 });
@@ -95,7 +95,7 @@ describe('links', () => {
     '/item/new',
     '/nowhere',
   ])('%s shows the not-found screen', async (url) => {
-    await renderApp({ data: createPremiumHousehold().getData(), url, now: NOW });
+    await renderApp({ data: createPremiumHousehold().getData(), url });
     expect(screen.getByText('Nothing here')).toBeVisible();
   });
 
@@ -111,7 +111,7 @@ describe('a screen that throws', () => {
     const failure = jest.spyOn(autonomy, 'summarizeAutonomy').mockImplementation(() => {
       throw new Error('Injected render failure');
     });
-    await renderApp({ data: createSample('family', NOW), now: NOW });
+    await renderApp({ data: createSample('family', NOW) });
     return failure;
   }
 

@@ -10,7 +10,7 @@ import { flushAsyncWork, renderApp } from './render-app';
 const BOTTLES = 'Drinking water: 1.5 L bottles';
 
 function openHomeKit(household = createFreeHousehold()) {
-  return renderApp({ data: household.getData(), url: '/kit/home', now: NOW });
+  return renderApp({ data: household.getData(), url: '/kit/home' });
 }
 
 function createHouseholdWithWater(changes, household = createFreeHousehold()) {
@@ -49,7 +49,7 @@ describe('kit detail', () => {
   });
 
   test('an unneeded car kit leaves the missing count and Home', async () => {
-    await renderApp({ data: createPremiumHousehold().getData(), url: '/kit/car', now: NOW });
+    await renderApp({ data: createPremiumHousehold().getData(), url: '/kit/car' });
     await pressButton('I do not need this kit');
     await pressButton('Back');
     expect(screen.queryByRole('button', { name: /^Car kit/ })).toBeNull();
@@ -146,7 +146,7 @@ describe('item editor', () => {
   });
 
   test('the item limit refuses a new item, names the limit and keeps the form', async () => {
-    await renderApp({ data: createSample('large', NOW), url: '/item/new?kitType=home', now: NOW });
+    await renderApp({ data: createSample('large', NOW), url: '/item/new?kitType=home' });
     enterText('Name', 'Rope');
     await pressButton('Save');
     expect(screen.getByText(/up to 600 items/)).toBeVisible();
@@ -177,7 +177,7 @@ describe('expiry', () => {
   });
 
   test('expired stock can be removed without recording new stock', async () => {
-    await renderApp({ data: createExpiredWater().getData(), url: '/expiry', now: NOW });
+    await renderApp({ data: createExpiredWater().getData(), url: '/expiry' });
     await pressButton(`Replace: ${BOTTLES}`);
     await pressButton('Only remove the old supplies');
     expect(screen.getByText('No expiry dates yet')).toBeVisible();
@@ -196,7 +196,7 @@ describe('expiry', () => {
   });
 
   test('Home leads to the expired stock', async () => {
-    await renderApp({ data: createExpiredWater().getData(), now: NOW });
+    await renderApp({ data: createExpiredWater().getData() });
     await pressButton(/^1 item has expired/);
     expect(screen.getByRole('button', { name: `Replace: ${BOTTLES}` })).toBeVisible();
   });
@@ -220,7 +220,7 @@ describe('rendering', () => {
   }
 
   async function listRenderedRows(role: string, name: string) {
-    await renderApp({ data: createSample('premium', NOW), url: '/kit/home', now: NOW });
+    await renderApp({ data: createSample('premium', NOW), url: '/kit/home' });
     const previousOutputs = new Set(listRowOutputs().map(({ output }) => output));
     await pressControl(role, name);
     return listRowOutputs()

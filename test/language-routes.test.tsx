@@ -13,7 +13,7 @@ import { createTestServices } from './test-services';
 const { t: german } = createLocalizer('de', 'L');
 
 async function switchToGerman(services = createTestServices()) {
-  await renderApp({ data: createSample('premium', NOW), services, url: '/language', now: NOW });
+  await renderApp({ data: createSample('premium', NOW), services, url: '/language' });
   enterText('Search languages', 'deut');
   await pressControl('radio', 'Deutsch');
 }

@@ -8,12 +8,11 @@ import { createPhotoStore } from '@/stores/photo-store';
 import { createStorageStore } from '@/stores/storage-store';
 
 import { seedStorage } from '../dev/seed-storage';
-import { NOW, requireValue } from './builders';
+import { requireValue } from './builders';
 import { createTestServices, type TestServices } from './test-services';
 
 /** Starts the stores that own stored data over `services`, as a launch does. */
 export async function launchStores(services: TestServices = createTestServices()) {
-  services.setCurrentTime(NOW);
   const appStore = createAppStore(services);
   const diagnosticsStore = createDiagnosticsStore({ appStore, services });
   const storageStore = createStorageStore({ appStore, diagnosticsStore, services });

@@ -6,12 +6,12 @@ import { APP_DATA_KEY } from '@/services/storage/storage-keys';
 
 import { createSample } from '../dev/samples/create-sample';
 import { seedStorage } from '../dev/seed-storage';
-import { requireValue } from './builders';
+import { NOW, requireValue } from './builders';
 import { flushAsyncWork, renderApp } from './render-app';
-import { createTestServices, TEST_START_TIME } from './test-services';
+import { createTestServices } from './test-services';
 
-const familyData = createSample('family', TEST_START_TIME);
-const premiumData = createSample('premium', TEST_START_TIME);
+const familyData = createSample('family', NOW);
+const premiumData = createSample('premium', NOW);
 
 async function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -99,7 +99,7 @@ describe('backup', () => {
 
   test('the review gives the date and says that premium data waits', async () => {
     await pickPremiumBackup(familyData);
-    expect(screen.getByText('Backup from 15 January 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Backup from 10 January 2027')).toBeOnTheScreen();
     expect(screen.getByText(/includes Premium data/)).toBeOnTheScreen();
   });
 

@@ -18,7 +18,6 @@ async function launchApp(services) {
 
 async function launchWithData(data, overrides, fault) {
   const services = createTestServices(overrides);
-  services.setCurrentTime(NOW);
   await seedStorage(services, data, fault);
   return { services, ...(await launchApp(services)) };
 }

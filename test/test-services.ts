@@ -13,9 +13,7 @@ import { createFakePdfPrinter } from '../dev/fakes/fake-pdf-printer';
 import { createFakePhotoPicker } from '../dev/fakes/fake-photo-picker';
 import { createFakeShareSheet } from '../dev/fakes/fake-share-sheet';
 import { createFaultInjector } from '../dev/fakes/fault-injector';
-
-/** Local time. */
-export const TEST_START_TIME = new Date(2027, 0, 15, 10);
+import { NOW } from './builders';
 
 const datePicker: DatePicker = {
   presentation: 'inline',
@@ -28,7 +26,7 @@ const datePicker: DatePicker = {
 function createFakes() {
   const faults = createFaultInjector();
   const files = createFakeFiles(faults);
-  let currentTime = TEST_START_TIME;
+  let currentTime = NOW;
   let idCount = 0;
 
   return {
@@ -56,7 +54,7 @@ function createFakes() {
 
 export type TestServices = ReturnType<typeof createFakes>;
 
-/** Every service as an in-memory fake, with a clock that moves only through `setCurrentTime`. */
+/** Every service as an in-memory fake, with a clock at `NOW` that only `setCurrentTime` moves. */
 export function createTestServices(overrides: Partial<TestServices> = {}): TestServices {
   return { ...createFakes(), ...overrides };
 }

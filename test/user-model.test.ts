@@ -9,7 +9,6 @@ import { createStores } from '@/stores/create-stores';
 
 import { createDataEditor } from '../dev/samples/data-editor';
 import { PROPERTY_OPTIONS } from './arbitraries';
-import { NOW } from './builders';
 import { createTestServices } from './test-services';
 import { freeActionArbitrary, premiumActionArbitrary } from './user-action-arbitraries';
 
@@ -133,7 +132,6 @@ test('storage, files and reminders match the data after every step of a random s
   await fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, { minLength: 80, maxLength: 80 }), async (steps) => {
       const services = createTestServices();
-      services.setCurrentTime(NOW);
       services.notifications.system.permission = { granted: true, canAskAgain: true };
       const phone = { services, stores: await launchStores(services), archive: null };
       phone.stores.actions.completeOnboarding();

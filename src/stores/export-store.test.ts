@@ -2,14 +2,15 @@ import { getThumbnailPath } from '@/services/photos/photo-paths';
 
 import { createSample } from '../../dev/samples/create-sample';
 import { writeSamplePhotos } from '../../dev/samples/sample-photos';
-import { createTestServices, TEST_START_TIME } from '../../test/test-services';
+import { NOW } from '../../test/builders';
+import { createTestServices } from '../../test/test-services';
 import { createStores } from './create-stores';
 
-const PDF_URI = 'file:///cache/Exports/Tideover-Emergency-plan-2027-01-15.pdf';
+const PDF_URI = 'file:///cache/Exports/Tideover-Emergency-plan-2027-01-10.pdf';
 
 async function createExportFixture() {
   const services = createTestServices();
-  const data = createSample('premium', TEST_START_TIME);
+  const data = createSample('premium', NOW);
   await writeSamplePhotos(services.files, data.docPhotos);
   const { appStore, exportStore } = createStores(services);
   appStore.getState().replaceData(data);

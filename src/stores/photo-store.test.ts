@@ -49,7 +49,7 @@ describe('importPhoto', () => {
     const app = await launchWithData();
     const { photoId } = await app.importPhoto('camera');
     expect(app.getPhotos()).toEqual([
-      { id: photoId, title: '', fileUri: `photos/${photoId}.jpg`, createdAt: '2027-01-15' },
+      { id: photoId, title: '', fileUri: `photos/${photoId}.jpg`, createdAt: '2027-01-10' },
     ]);
     expectFilesToMatchRecords(app);
   });

@@ -97,7 +97,7 @@ describe('restore', () => {
     await buy();
     await storageStore.getState().eraseAll();
     await restore();
-    expect(getData()).toMatchObject({ ...COMPLETED, purchase: { restoredAt: '2027-01-15' } });
+    expect(getData()).toMatchObject({ ...COMPLETED, purchase: { restoredAt: '2027-01-10' } });
   });
 });
 

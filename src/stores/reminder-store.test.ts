@@ -7,7 +7,6 @@ import { getI18n } from '@/i18n/localizer';
 import {
   createFreeHousehold,
   createPremiumHousehold,
-  NOW,
   requireValue,
   TODAY,
 } from '../../test/builders';
@@ -28,7 +27,6 @@ async function launchApp(data: AppData, { granted = true } = {}) {
   const services = createTestServices();
   const { notifications } = services;
   notifications.system.permission = { granted, canAskAgain: true };
-  services.setCurrentTime(NOW);
   const app = await launchPremiumStores(services, data);
   const itemId = requireValue(data.items.find(({ templateKey }) => templateKey === 'torch')).id;
   return {

@@ -33,7 +33,7 @@ describe('guides', () => {
     const fetchMock = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Offline'));
     const services = createTestServices();
     services.networkStatus.setOffline(true);
-    await renderApp({ data: createSample('family', NOW), services, url: '/guides', now: NOW });
+    await renderApp({ data: createSample('family', NOW), services, url: '/guides' });
     const allGuides = [...Object.values(guides.hazards), ...Object.values(guides.general)];
     expect(allGuides).toHaveLength(17);
 
@@ -64,7 +64,7 @@ describe('guides', () => {
   });
 
   test('a hazard guide reads its numbered steps first, then warnings', async () => {
-    await renderApp({ data: createSample('family', NOW), url: '/guide/flood', now: NOW });
+    await renderApp({ data: createSample('family', NOW), url: '/guide/flood' });
     expect(listTexts().slice(0, 4)).toEqual([
       'Flood',
       'Do this now',
@@ -83,7 +83,7 @@ describe('guides', () => {
 
   test('a related item shows its location or that it is missing, and opens', async () => {
     const data = createSample('family', NOW);
-    const { getPathname } = await renderApp({ data, url: '/guide/powerCut', now: NOW });
+    const { getPathname } = await renderApp({ data, url: '/guide/powerCut' });
     expect(screen.getByRole('button', { name: 'Battery radio' })).toHaveTextContent(/Missing/);
     expect(screen.getByRole('button', { name: 'Torch' })).toHaveTextContent(/Hall drawer/);
     await pressButton('Torch');
@@ -111,7 +111,7 @@ describe('guides', () => {
 
 describe('the Emergency screen', () => {
   test('reads 112, then the hazards, then the household’s own information', async () => {
-    await renderApp({ data: createSample('premium', NOW), url: '/emergency', now: NOW });
+    await renderApp({ data: createSample('premium', NOW), url: '/emergency' });
     expect(listTexts().slice(0, 11)).toEqual([
       'Emergency',
       CALL_LABEL,
@@ -130,11 +130,7 @@ describe('the Emergency screen', () => {
   });
 
   test('without premium it shows locations, and neither premium data nor a purchase prompt', async () => {
-    await renderApp({
-      data: removePremium(createSample('premium', NOW)),
-      url: '/emergency',
-      now: NOW,
-    });
+    await renderApp({ data: removePremium(createSample('premium', NOW)), url: '/emergency' });
     expect(screen.getByText('Hall drawer')).toBeOnTheScreen();
     expect(screen.queryByText(/Premium|Meeting points|Health notes/)).toBeNull();
   });

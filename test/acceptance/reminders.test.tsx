@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { createFreeHousehold, createPremiumHousehold, NOW } from '../builders';
+import { createFreeHousehold, createPremiumHousehold } from '../builders';
 import { pressButton, pressControl } from '../interactions';
 import { flushAsyncWork, renderApp } from '../render-app';
 import { createTestServices } from '../test-services';
@@ -13,7 +13,7 @@ const item = household.addItem('home', { name: 'Flares', expiry: '2027-12-01' })
 const reminderId = `expiry-${item.id}`;
 
 async function openApp(url: string, services = createTestServices()) {
-  const app = await renderApp({ data: household.getData(), services, url, now: NOW });
+  const app = await renderApp({ data: household.getData(), services, url });
   return { ...app, system: services.notifications.system };
 }
 

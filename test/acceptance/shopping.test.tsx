@@ -4,7 +4,6 @@ import {
   buyEverything,
   createFreeHousehold,
   createHouseholdWithTenLitres,
-  NOW,
   openHousehold,
   requireValue,
 } from '../builders';
@@ -13,7 +12,7 @@ import { renderApp } from '../render-app';
 
 async function renderShoppingList(url = '/shopping') {
   const household = createHouseholdWithTenLitres();
-  const app = await renderApp({ data: household.getData(), url, now: NOW });
+  const app = await renderApp({ data: household.getData(), url });
   const readHeldWater = async () => {
     const { getEntry } = openHousehold(requireValue(await app.readStoredData()));
     return [getEntry('home', 'water').heldAmount, getEntry('go', 'water').heldAmount];
@@ -95,7 +94,7 @@ test('a failed share is reported', async () => {
 test('buying the last line shows the all-done state, with Undo', async () => {
   const household = buyEverything(createFreeHousehold());
   household.editItem('go', 'whistle', { ticked: false });
-  await renderApp({ data: household.getData(), url: '/shopping', now: NOW });
+  await renderApp({ data: household.getData(), url: '/shopping' });
   await pressControl('checkbox', 'Mark as bought: Whistle');
   expect(screen.getByText('Nothing left to buy')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
