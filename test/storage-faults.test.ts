@@ -4,14 +4,13 @@ import { BACKUP_COPY_PATH, TEMPORARY_COPY_PATH } from '@/services/storage/storag
 
 import { createSample } from '../dev/samples/create-sample';
 import { NOW } from './builders';
+import { launchStores, type LaunchedStores } from './launch-stores';
 import {
-  launchStores,
   launchWithData,
   listStoredNames,
   pickArchive,
   readPhotos,
   saveArchive,
-  type LaunchedStores,
 } from './storage-harness';
 
 const oldData = createSample('premium', NOW);

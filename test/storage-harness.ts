@@ -1,40 +1,10 @@
 import type { AppData } from '@/domain/schema';
 import { listPhotoPaths } from '@/services/photos/photo-paths';
-import { createActions } from '@/stores/actions';
-import { createAppStore } from '@/stores/app-store';
-import { createBackupStore } from '@/stores/backup-store';
-import { createDiagnosticsStore } from '@/stores/diagnostics-store';
-import { createPhotoStore } from '@/stores/photo-store';
-import { createStorageStore } from '@/stores/storage-store';
 
 import { seedStorage } from '../dev/seed-storage';
 import { requireValue } from './builders';
+import { launchStores, type LaunchedStores } from './launch-stores';
 import { createTestServices, type TestServices } from './test-services';
-
-/** Starts the stores that own stored data over `services`, as a launch does. */
-export async function launchStores(services: TestServices = createTestServices()) {
-  const appStore = createAppStore(services);
-  const diagnosticsStore = createDiagnosticsStore({ appStore, services });
-  const storageStore = createStorageStore({ appStore, diagnosticsStore, services });
-  const dependencies = { appStore, diagnosticsStore, storageStore, services };
-  const backupStore = createBackupStore(dependencies);
-  await storageStore.getState().load();
-  if (storageStore.getState().status === 'ready') {
-    await createPhotoStore(dependencies).getState().start();
-  }
-  return {
-    services,
-    actions: createActions(appStore),
-    getData: () => appStore.getState().storedData,
-    getApp: appStore.getState,
-    getBackup: backupStore.getState,
-    getDiagnostics: diagnosticsStore.getState,
-    getStorage: storageStore.getState,
-    backupStore,
-  };
-}
-
-export type LaunchedStores = Awaited<ReturnType<typeof launchStores>>;
 
 /** Launches on a phone that holds `data`, with different bytes in every photo file. */
 export async function launchWithData(data: AppData, photoSalt = '') {

@@ -1,25 +1,16 @@
 import { APP_DATA_KEY } from '@/services/storage/storage-keys';
-import { createStores } from '@/stores/create-stores';
 
 import { createFakeBilling } from '../dev/fakes/fake-billing';
 import { createSample } from '../dev/samples/create-sample';
 import { seedStorage } from '../dev/seed-storage';
 import { createFreeHousehold, createPremiumHousehold, NOW, removePremium } from './builders';
+import { launchStores } from './launch-stores';
 import { createTestServices } from './test-services';
-
-async function launchApp(services) {
-  const stores = createStores(services);
-  await stores.storageStore.getState().load();
-  for (const store of [stores.purchaseStore, stores.reminderStore, stores.photoStore]) {
-    await store.getState().start();
-  }
-  return stores;
-}
 
 async function launchWithData(data, overrides, fault) {
   const services = createTestServices(overrides);
   await seedStorage(services, data, fault);
-  return { services, ...(await launchApp(services)) };
+  return launchStores(services);
 }
 
 const listPhotoFiles = ({ files }) => files.privateDirectory.list('photos');
@@ -28,7 +19,7 @@ beforeEach(() => jest.useFakeTimers());
 
 test('photo files survive every launch after the data became unreadable', async () => {
   const { services } = await launchWithData(createSample('premium', NOW), {}, 'corrupt');
-  await launchApp(services);
+  await launchStores(services);
   expect(listPhotoFiles(services)).toHaveLength(6);
 });
 

@@ -9,6 +9,7 @@ import { createStores } from '@/stores/create-stores';
 
 import { createDataEditor } from '../dev/samples/data-editor';
 import { PROPERTY_OPTIONS } from './arbitraries';
+import { launchStores } from './launch-stores';
 import { createTestServices } from './test-services';
 import { freeActionArbitrary, premiumActionArbitrary } from './user-action-arbitraries';
 
@@ -18,14 +19,6 @@ const UNDO_OPTIONS = { undoMessage: 'Changed' };
 async function runTask(task) {
   await Promise.all([task, jest.runAllTimersAsync()]);
   await jest.runAllTimersAsync();
-}
-
-async function launchStores(services) {
-  const stores = createStores(services);
-  await stores.storageStore.getState().load();
-  const startedStores = [stores.purchaseStore, stores.reminderStore, stores.photoStore];
-  await Promise.all(startedStores.map((store) => store.getState().start()));
-  return stores;
 }
 
 const getData = ({ stores }) => stores.appStore.getState().storedData;

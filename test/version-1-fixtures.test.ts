@@ -4,7 +4,8 @@ import { join } from 'node:path';
 
 import { APP_DATA_KEY } from '@/services/storage/storage-keys';
 
-import { launchStores, loadArchive, readPhotos } from './storage-harness';
+import { launchStores } from './launch-stores';
+import { loadArchive, readPhotos } from './storage-harness';
 import { createTestServices } from './test-services';
 
 const documentText = readFileSync(join(__dirname, 'fixtures/app-data-v1.json'), 'utf8');

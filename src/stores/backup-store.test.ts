@@ -8,8 +8,8 @@ import { getPhotoPath, getThumbnailPath } from '@/services/photos/photo-paths';
 import { createSample } from '../../dev/samples/create-sample';
 import { appDataArbitrary, PROPERTY_OPTIONS } from '../../test/arbitraries';
 import { createPremiumHousehold, NOW, requireValue, TODAY } from '../../test/builders';
+import { launchStores } from '../../test/launch-stores';
 import {
-  launchStores,
   launchWithData,
   listStoredNames,
   loadArchive,

@@ -1,6 +1,6 @@
 import { DIAGNOSTICS_KEY } from '@/services/storage/storage-keys';
 
-import { launchStores, type LaunchedStores } from '../../test/storage-harness';
+import { launchStores, type LaunchedStores } from '../../test/launch-stores';
 
 async function launchWithDiagnostics() {
   const stores = await launchStores();

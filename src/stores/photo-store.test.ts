@@ -4,18 +4,15 @@ import { APP_DATA_KEY } from '@/services/storage/storage-keys';
 
 import { seedStorage } from '../../dev/seed-storage';
 import { createPremiumHousehold, removePremium } from '../../test/builders';
+import { launchStores } from '../../test/launch-stores';
 import { createTestServices } from '../../test/test-services';
-import { createStores } from './create-stores';
 
-async function launchStores(services) {
-  const { appStore, storageStore, photoStore } = createStores(services);
-  await storageStore.getState().load();
-  await photoStore.getState().start();
+async function launchPhotoStore(services) {
+  const stores = await launchStores(services);
   return {
-    ...photoStore.getState(),
-    services,
-    getAppState: appStore.getState,
-    getPhotos: () => appStore.getState().storedData.docPhotos,
+    ...stores,
+    ...stores.photoStore.getState(),
+    getPhotos: () => stores.getData().docPhotos,
   };
 }
 
@@ -32,7 +29,7 @@ function createDataWithPhotos(photoCount) {
 async function launchWithData(data = createDataWithPhotos(0)) {
   const services = createTestServices();
   await seedStorage(services, data);
-  return launchStores(services);
+  return launchPhotoStore(services);
 }
 
 /** Every JPEG in both directories is one of the two files of a record, and none is missing. */
@@ -76,7 +73,7 @@ describe('importPhoto', () => {
     const pickPhoto = jest.spyOn(app.services.photoPicker, 'pickPhoto');
     await app.importPhoto('gallery');
     expect(pickPhoto).not.toHaveBeenCalled();
-    expect(app.getAppState().exceededLimit).toBe('photos');
+    expect(app.getApp().exceededLimit).toBe('photos');
   });
 
   test('imports once after a double tap', async () => {
@@ -107,7 +104,7 @@ describe.each(['failAt', 'interruptAt'])('%s each storage operation in turn', (f
       const expectedPhotoCount = await runAction(app);
       if (!app.services.faults.hasTriggered()) return operationIndex;
       app.services.faults.reset();
-      const relaunchedApp = await launchStores(app.services);
+      const relaunchedApp = await launchPhotoStore(app.services);
       expect(relaunchedApp.getPhotos()).toHaveLength(expectedPhotoCount);
       expectFilesToMatchRecords(relaunchedApp);
     }
@@ -132,7 +129,7 @@ describe('start', () => {
   test('saves the photo that was picked while Android had ended the app', async () => {
     const { services } = await launchWithData();
     await services.photoPicker.addPendingPhoto();
-    const app = await launchStores(services);
+    const app = await launchPhotoStore(services);
     expect(app.getPhotos()).toHaveLength(1);
     expectFilesToMatchRecords(app);
   });
@@ -148,7 +145,7 @@ describe('start', () => {
       const services = createTestServices();
       await seedStorage(services, createDataWithPhotos(0), state);
       await services.files.privateDirectory.write(getPhotoPath('unlisted'), 'jpeg');
-      await launchStores(services);
+      await launchPhotoStore(services);
       expect(services.files.privateDirectory.exists(getPhotoPath('unlisted'))).toBe(true);
     }
   );

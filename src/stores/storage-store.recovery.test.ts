@@ -11,7 +11,7 @@ import {
 
 import { createSample } from '../../dev/samples/create-sample';
 import { NOW } from '../../test/builders';
-import { launchStores } from '../../test/storage-harness';
+import { launchStores } from '../../test/launch-stores';
 import { createTestServices, type TestServices } from '../../test/test-services';
 
 const data = createSample('family', NOW);

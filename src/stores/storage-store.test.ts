@@ -7,7 +7,8 @@ import { BACKUP_COPY_PATH } from '@/services/storage/storage-paths';
 
 import { createSample } from '../../dev/samples/create-sample';
 import { NOW } from '../../test/builders';
-import { launchStores, launchWithData, listStoredNames } from '../../test/storage-harness';
+import { launchStores } from '../../test/launch-stores';
+import { launchWithData, listStoredNames } from '../../test/storage-harness';
 import { createTestServices } from '../../test/test-services';
 
 const data = createSample('premium', NOW);
