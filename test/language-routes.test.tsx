@@ -19,7 +19,7 @@ async function switchToGerman(services = createTestServices()) {
 }
 
 test('the first launch takes the first supported language of the device', async () => {
-  const device = { ...createFakeDevice(), getLanguageTags: () => ['ja-JP', 'gsw-CH', 'en-GB'] };
+  const device = createFakeDevice(['ja-JP', 'gsw-CH', 'en-GB']);
   await renderApp({ services: { device } });
   expect(screen.getByText(german('onboarding.householdTitle'))).toBeVisible();
 });

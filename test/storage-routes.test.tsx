@@ -7,16 +7,12 @@ import { APP_DATA_KEY } from '@/services/storage/storage-keys';
 import { createSample } from '../dev/samples/create-sample';
 import { seedStorage } from '../dev/seed-storage';
 import { NOW, requireValue } from './builders';
+import { pressButton } from './interactions';
 import { flushAsyncWork, renderApp } from './render-app';
 import { createTestServices } from './test-services';
 
 const familyData = createSample('family', NOW);
 const premiumData = createSample('premium', NOW);
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushAsyncWork();
-}
 
 async function renderWithFault(fault: Parameters<typeof seedStorage>[2]) {
   const services = createTestServices();

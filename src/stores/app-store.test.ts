@@ -11,7 +11,7 @@ function createStore(sampleName?: SampleName) {
   const clock = { now: NOW };
   let idCount = 0;
   const store = createAppStore({
-    device: { ...createFakeDevice(), getLanguageTags: () => ['fi-FI'] },
+    device: createFakeDevice(['fi-FI']),
     getCurrentTime: () => clock.now,
     createId: () => `id-${++idCount}`,
   });

@@ -14,12 +14,12 @@ import { createTestServices } from '../test-services';
 const premiumData = createSample('premium', NOW);
 const emptyPlanData = createPremiumHousehold().getData();
 
-async function pressButton(name) {
+async function pressLastButton(name) {
   fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
   await flushAsyncWork();
 }
 
-function enterText(label, text) {
+function changeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
@@ -41,19 +41,19 @@ describe('plan', () => {
 
   test('a new contact keeps its number as typed and dials with one tap', async () => {
     const app = await renderApp({ data: emptyPlanData, url: '/plan' });
-    await pressButton('Add contact');
-    enterText('Name', 'Jo');
-    enterText('Phone number', '+44 (20) 7946-0958');
-    await pressButton('Save');
-    await pressButton('Call: Jo');
+    await pressLastButton('Add contact');
+    changeText('Name', 'Jo');
+    changeText('Phone number', '+44 (20) 7946-0958');
+    await pressLastButton('Save');
+    await pressLastButton('Call: Jo');
     expect(app.services.device.dialledNumbers).toEqual(['+44 (20) 7946-0958']);
   });
 
   test('an invalid phone number is refused beside its field, and the text stays', async () => {
     const app = await renderApp({ data: emptyPlanData, url: '/plan-entry/new?kind=number' });
-    enterText('Name', 'Doctor');
-    enterText('Phone number', 'ask Jo');
-    await pressButton('Save');
+    changeText('Name', 'Doctor');
+    changeText('Phone number', 'ask Jo');
+    await pressLastButton('Save');
     expect(screen.getByText(/^Enter a phone number/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('ask Jo')).toBeOnTheScreen();
     expect((await app.readStoredData()).planEntries).toEqual([]);
@@ -62,25 +62,25 @@ describe('plan', () => {
   test('a device without a dialler shows the number to dial', async () => {
     const app = await renderApp({ data: premiumData, url: '/plan' });
     app.services.device.hasDialler = false;
-    await pressButton('Call: Grandma');
+    await pressLastButton('Call: Grandma');
     expect(screen.getByText(/Dial \+44 7700 900123 on another phone/)).toBeOnTheScreen();
   });
 
   test('an edited shutoff shows its new location', async () => {
     await renderApp({ data: premiumData, url: '/plan' });
-    await pressButton(/Water shutoff/);
-    enterText('Where it is', 'Under the sink');
-    await pressButton('Save');
+    await pressLastButton(/Water shutoff/);
+    changeText('Where it is', 'Under the sink');
+    await pressLastButton('Save');
     const row = screen.getByRole('button', { name: /Water shutoff/ });
     expect(within(row).getByText('Under the sink')).toBeOnTheScreen();
   });
 
   test('Undo restores a deleted entry at its index', async () => {
     const app = await renderApp({ data: premiumData, url: '/plan' });
-    await pressButton(/Near home/);
-    await pressButton('Delete');
+    await pressLastButton(/Near home/);
+    await pressLastButton('Delete');
     expect(screen.queryByText('Near home')).toBeNull();
-    await pressButton('Undo');
+    await pressLastButton('Undo');
     expect((await app.readStoredData()).planEntries).toEqual(premiumData.planEntries);
   });
 
@@ -88,7 +88,7 @@ describe('plan', () => {
     const app = await renderApp({ data: removePremium(premiumData), url: '/plan' });
     expect(screen.getByText(/^Where to shut off water/)).toBeOnTheScreen();
     expect(screen.queryByText('Grandma')).toBeNull();
-    await pressButton(/Unlock with Premium/);
+    await pressLastButton(/Unlock with Premium/);
     expect(app.getPathname()).toBe('/paywall');
   });
 
@@ -112,39 +112,39 @@ describe('plan', () => {
 describe('photos', () => {
   test('a photo is saved first and named afterwards', async () => {
     const app = await renderApp({ data: emptyPlanData, url: '/plan' });
-    await pressButton('Add document photo');
-    await pressButton('Take a photo');
+    await pressLastButton('Add document photo');
+    await pressLastButton('Take a photo');
     expect((await app.readStoredData()).docPhotos).toMatchObject([{ title: '' }]);
-    enterText('Name', 'Passport');
-    await pressButton('Save');
+    changeText('Name', 'Passport');
+    await pressLastButton('Save');
     expect((await app.readStoredData()).docPhotos).toMatchObject([{ title: 'Passport' }]);
   });
 
   test('a denied camera permission offers the system settings', async () => {
     const { services } = await renderApp({ data: emptyPlanData, url: '/plan' });
     services.photoPicker.setOutcome('permissionDenied');
-    await pressButton('Add document photo');
-    await pressButton('Take a photo');
-    await pressButton('Open phone settings');
+    await pressLastButton('Add document photo');
+    await pressLastButton('Take a photo');
+    await pressLastButton('Open phone settings');
     expect(services.device.settingsOpenCount).toBe(1);
   });
 
   test('a photo is deleted only after confirmation', async () => {
     const app = await renderApp({ data: premiumData, url: '/plan' });
-    await pressButton('Passport');
-    await pressButton('Delete');
+    await pressLastButton('Passport');
+    await pressLastButton('Delete');
     expect(listFiles(app.services, '.jpg')).toHaveLength(6);
-    await pressButton('Delete');
+    await pressLastButton('Delete');
     expect(listFiles(app.services, '.jpg')).toHaveLength(4);
     expect(app.getPathname()).toBe('/plan');
   });
 
   test('a deletion that cannot be saved says so and keeps the photo', async () => {
     const { services } = await renderApp({ data: premiumData, url: '/plan' });
-    await pressButton('Passport');
+    await pressLastButton('Passport');
     services.faults.fillDisk();
-    await pressButton('Delete');
-    await pressButton('Delete');
+    await pressLastButton('Delete');
+    await pressLastButton('Delete');
     expect(screen.getByText(/^The photo could not be deleted/)).toBeOnTheScreen();
     expect(listFiles(services, '.jpg')).toHaveLength(6);
   });
@@ -153,8 +153,8 @@ describe('photos', () => {
 describe('export', () => {
   test('check 10: the PDF lists every kit, item and location and includes the thumbnail', async () => {
     const { services } = await renderApp({ data: premiumData, url: '/plan' });
-    await pressButton('Export');
-    await pressButton('Save or share');
+    await pressLastButton('Export');
+    await pressLastButton('Save or share');
 
     const { cacheDirectory, privateDirectory } = services.files;
     const [{ uri }] = services.shareSheet.sharedFiles;
@@ -180,17 +180,17 @@ describe('export', () => {
 
   test('Erase leaves no photo, cached picture or PDF', async () => {
     const { services } = await renderApp({ data: premiumData, url: '/plan' });
-    await pressButton('Export');
-    await pressButton('Print');
-    await pressButton('Back');
+    await pressLastButton('Export');
+    await pressLastButton('Print');
+    await pressLastButton('Back');
     await services.photoPicker.addPendingPhoto();
     expect(listFiles(services, '.pdf')).toHaveLength(1);
     expect(listFiles(services, '.jpg')).toHaveLength(7);
 
     fireEvent.press(screen.getByText('Settings'));
     await flushAsyncWork();
-    await pressButton(/Erase all data/);
-    await pressButton(/^Erase/);
+    await pressLastButton(/Erase all data/);
+    await pressLastButton(/^Erase/);
     expect([...services.files.contents.keys()]).toEqual([]);
   });
 });
