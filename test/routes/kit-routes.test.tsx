@@ -2,10 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { setHidden } from '@/domain/updates/items';
 
-import { createSample } from '../dev/samples/create-sample';
-import { buyEverything, createFreeHousehold, createPremiumHousehold, NOW } from './builders';
-import { enterText, pressButton, pressControl } from './interactions';
-import { flushAsyncWork, renderApp } from './render-app';
+import { createSample } from '../../dev/samples/create-sample';
+import { buyEverything, createFreeHousehold, createPremiumHousehold, NOW } from '../builders';
+import { enterText, pressButton, pressControl } from '../interactions';
+import { flushAsyncWork, renderApp } from '../render-app';
 
 const BOTTLES = 'Drinking water: 1.5 L bottles';
 

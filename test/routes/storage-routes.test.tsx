@@ -4,12 +4,12 @@ import { strToU8 } from 'fflate';
 import { SCHEMA_VERSION } from '@/domain/schema';
 import { APP_DATA_KEY } from '@/services/storage/storage-keys';
 
-import { createSample } from '../dev/samples/create-sample';
-import { seedStorage } from '../dev/seed-storage';
-import { NOW, requireValue } from './builders';
-import { pressButton } from './interactions';
-import { flushAsyncWork, renderApp } from './render-app';
-import { createTestServices } from './test-services';
+import { createSample } from '../../dev/samples/create-sample';
+import { seedStorage } from '../../dev/seed-storage';
+import { NOW, requireValue } from '../builders';
+import { pressButton } from '../interactions';
+import { flushAsyncWork, renderApp } from '../render-app';
+import { createTestServices } from '../test-services';
 
 const familyData = createSample('family', NOW);
 const premiumData = createSample('premium', NOW);

@@ -3,17 +3,17 @@ import { screen } from '@testing-library/react-native';
 import * as autonomy from '@/domain/autonomy';
 import { setPersonCount } from '@/domain/updates/household';
 
-import { createSample } from '../dev/samples/create-sample';
-import { buyPremium } from '../dev/samples/premium-sample';
+import { createSample } from '../../dev/samples/create-sample';
+import { buyPremium } from '../../dev/samples/premium-sample';
 import {
   createFreeHousehold,
   createPremiumHousehold,
   NOW,
   openHousehold,
   removePremium,
-} from './builders';
-import { enterText, pressButton, pressControl } from './interactions';
-import { renderApp } from './render-app';
+} from '../builders';
+import { enterText, pressButton, pressControl } from '../interactions';
+import { renderApp } from '../render-app';
 
 function openHouseholdScreen(data) {
   return renderApp({ data, url: '/household' });

@@ -3,12 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { loadGuides } from '@/i18n/locale-loaders';
 import { createLocalizer } from '@/i18n/localizer';
 
-import { createFakeDevice } from '../dev/fakes/fake-device';
-import { createSample } from '../dev/samples/create-sample';
-import { NOW } from './builders';
-import { enterText, pressButton, pressControl } from './interactions';
-import { renderApp } from './render-app';
-import { createTestServices } from './test-services';
+import { createFakeDevice } from '../../dev/fakes/fake-device';
+import { createSample } from '../../dev/samples/create-sample';
+import { NOW } from '../builders';
+import { enterText, pressButton, pressControl } from '../interactions';
+import { renderApp } from '../render-app';
+import { createTestServices } from '../test-services';
 
 const { t: german } = createLocalizer('de', 'L');
 
