@@ -25,7 +25,8 @@ test('accepts whatever user actions produce', () => {
 });
 
 test.each(SAMPLE_NAMES)('accepts the %s sample', (name) => {
-  expect(parseAppData(createSample(name, NOW)).status).toBe('valid');
+  const sample = createSample(name, NOW);
+  expect(parseAppData(sample)).toEqual({ status: 'valid', data: sample });
 });
 
 test.each([

@@ -137,13 +137,18 @@ describe('saveBackup', () => {
 });
 
 describe('loading', () => {
-  test('the review changes nothing and gives the date and contents', async () => {
+  test('the review gives the date and contents', async () => {
     const stores = await launchStores();
     const step = await pickArchive(stores, await createArchive(premiumData));
     expect(step).toMatchObject({
       archive: { createdAt: NOW },
       contents: { photoCount: premiumData.docPhotos.length, hasPremiumData: true },
     });
+  });
+
+  test('a review that is reset leaves nothing stored', async () => {
+    const stores = await launchStores();
+    await pickArchive(stores, await createArchive(premiumData));
     await stores.getBackup().reset();
     expect(listStoredNames(stores.services)).toEqual([]);
   });

@@ -76,6 +76,15 @@ describe('importPhoto', () => {
     expect(app.getApp().exceededLimit).toBe('photos');
   });
 
+  test('is refused before the picker opens while an erase is unfinished', async () => {
+    const app = await launchWithData();
+    jest.spyOn(app.services.keyValueStorage, 'removeItem').mockRejectedValue(new Error('EIO'));
+    await app.getStorage().eraseAll();
+    const pickPhoto = jest.spyOn(app.services.photoPicker, 'pickPhoto');
+    expect(await app.importPhoto('gallery')).toEqual({ status: 'saveFailed' });
+    expect(pickPhoto).not.toHaveBeenCalled();
+  });
+
   test('imports once after a double tap', async () => {
     const app = await launchWithData();
     await Promise.all([app.importPhoto('gallery'), app.importPhoto('gallery')]);

@@ -2,7 +2,7 @@ import { addCalendarDays, toLocalTime } from '@/domain/calendar-date';
 import type { AppData } from '@/domain/schema';
 import { saveTreatment } from '@/domain/updates/household';
 import { saveMember } from '@/domain/updates/members';
-import { getI18n } from '@/i18n/localizer';
+import { createLocalizer } from '@/i18n/localizer';
 
 import {
   createFreeHousehold,
@@ -165,13 +165,14 @@ describe('text', () => {
   });
 
   test('follows a change of language, as does the channel', async () => {
-    const reminders = { title: 'Erinnerungen', expiryTitle: 'Ersetzen' };
-    getI18n('de').addResourceBundle('de', 'translation', { reminders });
+    const { t } = createLocalizer('de', 'L');
     const { actions, system, getTorchReminder } = await launchApp(createDatedData());
     actions.changeSettings({ language: 'de' });
     await jest.runAllTimersAsync();
-    expect(getTorchReminder()?.title).toBe('Ersetzen');
-    expect(system.channelName).toBe('Erinnerungen');
+    expect(getTorchReminder()?.title).toBe(
+      t('reminders.expiryTitle', { name: t('templates.torch') })
+    );
+    expect(system.channelName).toBe(t('reminders.title'));
   });
 
   test('names no treatment, special need or other medication', async () => {
@@ -189,6 +190,20 @@ describe('text', () => {
     expect([...scheduled.values()].map(({ title, body }) => `${title}. ${body}`)).toEqual(
       Array(4).fill('Time to replace an item. Home kit: the expiry date is 15 April 2027.')
     );
+  });
+
+  test('names no special need that was moved to another category', async () => {
+    const household = createPremiumHousehold();
+    const member = requireValue(household.getData().members[0]);
+    household.runUpdate(saveMember, { ...member, specialNeeds: ['Catheter'] });
+    household.editItem('home', 'specialNeed', { category: 'other', expiry: '2027-04-15' });
+    const { id, category } = household.getItem('home', 'specialNeed');
+    expect(category).toBe('other');
+    const { scheduled } = (await launchApp(household.getData())).system;
+    expect(scheduled.get(`expiry-${id}`)).toMatchObject({
+      title: 'Time to replace an item',
+      body: 'Home kit: the expiry date is 15 April 2027.',
+    });
   });
 });
 
@@ -227,11 +242,16 @@ describe('permission', () => {
     expect(system.promptCount).toBe(1);
   });
 
-  test('is requested when reminders are turned on, and not while they are off', async () => {
+  test('is not requested while reminders are off', async () => {
     const { actions, system, setTorchExpiry } = await launchWithoutPermission();
     actions.changeSettings({ notifications: false });
     await setTorchExpiry('2027-05-15');
     expect(system.promptCount).toBe(0);
+  });
+
+  test('is requested when reminders are turned on', async () => {
+    const { actions, system } = await launchWithoutPermission();
+    actions.changeSettings({ notifications: false });
     actions.changeSettings({ notifications: true });
     await jest.runAllTimersAsync();
     expect(system.promptCount).toBe(1);

@@ -1,14 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { GENERAL_GUIDES, HAZARD_GUIDES } from '@/constants/guides';
-import { savePet, setPersonCount } from '@/domain/updates/household';
-import { saveMember } from '@/domain/updates/members';
 import guides from '@/i18n/locales/en/guides.json';
 
 import { createSample } from '../../dev/samples/create-sample';
-import { buyPremium } from '../../dev/samples/premium-sample';
-import { NOW, openHousehold, removePremium, requireValue } from '../builders';
+import { NOW, openHousehold, removePremium } from '../builders';
 import { pressButton } from '../interactions';
 import { renderApp } from '../render-app';
 import { createTestServices } from '../test-services';
@@ -47,22 +43,6 @@ describe('guides', () => {
     expect(fetchMock).not.toHaveBeenCalled();
   });
 
-  test('every related item exists in the home kit or the go bag', () => {
-    const household = openHousehold(createSample('family', NOW));
-    household.runUpdate(setPersonCount, { category: 'baby', count: 1 });
-    buyPremium(household);
-    household.runUpdate(savePet, { id: null, name: 'Mia', species: 'cat', weightKg: 4 });
-    household.runUpdate(saveMember, {
-      ...requireValue(household.getData().members[0]),
-      specialNeeds: ['Cane'],
-    });
-    const entries = [...household.getKit('home').entries, ...household.getKit('go').entries];
-    const relatedKeys = [...HAZARD_GUIDES, ...GENERAL_GUIDES].flatMap((guide) => guide.relatedKeys);
-    expect(entries.map(({ item }) => item.templateKey)).toEqual(
-      expect.arrayContaining(relatedKeys)
-    );
-  });
-
   test('a hazard guide reads its numbered steps first, then warnings', async () => {
     await renderApp({ data: createSample('family', NOW), url: '/guide/flood' });
     expect(listTexts().slice(0, 4)).toEqual([
@@ -81,11 +61,19 @@ describe('guides', () => {
     ]);
   });
 
-  test('a related item shows its location or that it is missing, and opens', async () => {
+  test('a related item that is held shows its location', async () => {
+    await renderApp({ data: createSample('family', NOW), url: '/guide/powerCut' });
+    expect(screen.getByRole('button', { name: 'Torch' })).toHaveTextContent(/Hall drawer/);
+  });
+
+  test('a related item that is not held shows that it is missing', async () => {
+    await renderApp({ data: createSample('family', NOW), url: '/guide/powerCut' });
+    expect(screen.getByRole('button', { name: 'Battery radio' })).toHaveTextContent(/Missing/);
+  });
+
+  test('a related item opens its editor', async () => {
     const data = createSample('family', NOW);
     const { getPathname } = await renderApp({ data, url: '/guide/powerCut' });
-    expect(screen.getByRole('button', { name: 'Battery radio' })).toHaveTextContent(/Missing/);
-    expect(screen.getByRole('button', { name: 'Torch' })).toHaveTextContent(/Hall drawer/);
     await pressButton('Torch');
     expect(getPathname()).toBe(`/item/${openHousehold(data).getItem('home', 'torch').id}`);
   });

@@ -49,10 +49,20 @@ describe('kit detail', () => {
   });
 
   test('an unneeded car kit leaves the missing count and Home', async () => {
-    await renderApp({ data: createPremiumHousehold().getData(), url: '/kit/car' });
+    const household = createHouseholdWithWater({ heldCount: 6 }, createPremiumHousehold());
+    const expectedCount =
+      household.getOverview().missingCount - household.getKit('car').entries.length;
+    await renderApp({ data: household.getData(), url: '/kit/car' });
     await pressButton('I do not need this kit');
     await pressButton('Back');
     expect(screen.queryByRole('button', { name: /^Car kit/ })).toBeNull();
+    expect(screen.getByText(`${expectedCount} items missing`)).toBeVisible();
+  });
+
+  test('a tick plays one haptic', async () => {
+    const { services } = await openHomeKit();
+    await pressControl('checkbox', 'Water canister');
+    expect(services.device.hapticCount).toBe(1);
   });
 
   test('emptying a count can be undone', async () => {
