@@ -54,7 +54,7 @@ test('erase', async ({ page, openPreview, captureScreenshots }) => {
 });
 
 test('save a backup', async ({ page, openPreview, captureScreenshots }) => {
-  await openPreview({ sample: 'premium' }, '/backup/save');
+  await openPreview({ sample: 'premium' }, '/save-backup');
   await captureScreenshots('backup-save');
   await pressButton(page, 'Save or share the file');
   await expect(page.getByText('Check that the file arrived')).toBeVisible();
@@ -66,7 +66,7 @@ test('save a backup', async ({ page, openPreview, captureScreenshots }) => {
 });
 
 test('a backup that cannot be saved', async ({ page, openPreview, captureScreenshots }) => {
-  await openPreview({ sample: 'family' }, '/backup/save');
+  await openPreview({ sample: 'family' }, '/save-backup');
   await failFileWrites(page);
   await pressButton(page, 'Save or share the file');
   await expect(page.getByText('This phone is out of space')).toBeVisible();

@@ -37,7 +37,21 @@ export type KitSummary = {
   percent: number;
 };
 
-function createEntry(
+function createTickEntry(item: Item, source: ItemSource | null, today: CalendarDate): KitEntry {
+  const isSatisfied = item.ticked && !isExpired(item, today);
+  return {
+    item,
+    source,
+    stock: [item],
+    target: null,
+    heldAmount: 0,
+    expiredAmount: 0,
+    missingAmount: 0,
+    isSatisfied,
+  };
+}
+
+function createTemplateEntry(
   item: Item,
   subItems: readonly Item[],
   source: ItemSource | null,
@@ -45,19 +59,7 @@ function createEntry(
   today: CalendarDate
 ): KitEntry {
   const rule = getTemplate(item)?.targetRule;
-  if (!rule) {
-    const isSatisfied = item.ticked && !isExpired(item, today);
-    return {
-      item,
-      source,
-      stock: [item],
-      target: null,
-      heldAmount: 0,
-      expiredAmount: 0,
-      missingAmount: 0,
-      isSatisfied,
-    };
-  }
+  if (!rule) return createTickEntry(item, source, today);
   const stock = [item, ...subItems];
   const target = calculateTarget(rule, coverage, item.sourceId);
   let heldAmount = 0;
@@ -76,15 +78,22 @@ function isApplicable(item: Item, coverage: Coverage): boolean {
   return requiredPerson === undefined || coverage[COUNT_FIELDS[requiredPerson]] > 0;
 }
 
-function orderEntries(entries: readonly KitEntry[]): KitEntry[] {
-  const entriesByCategory = groupBy(entries, (entry) => entry.item.category);
-  return ITEM_CATEGORIES.flatMap((category) => {
-    const categoryEntries = entriesByCategory.get(category) ?? [];
-    return [
-      ...categoryEntries.filter((entry) => entry.target !== null),
-      ...categoryEntries.filter((entry) => entry.target === null),
-    ];
-  });
+function summarizeKit(kit: Kit, coverage: Coverage, allEntries: readonly KitEntry[]): KitSummary {
+  // Two groups per category, in display order: its quantity items, then its tick items.
+  const groups = Array.from({ length: ITEM_CATEGORIES.length * 2 }, (): KitEntry[] => []);
+  const hiddenEntries: KitEntry[] = [];
+  let satisfiedCount = 0;
+  for (const entry of allEntries) {
+    if (entry.item.hidden) {
+      hiddenEntries.push(entry);
+      continue;
+    }
+    groups[ITEM_CATEGORIES.indexOf(entry.item.category) * 2 + (entry.target ? 0 : 1)]?.push(entry);
+    if (entry.isSatisfied) satisfiedCount += 1;
+  }
+  const entries = groups.flat();
+  const percent = calculateReadinessPercent(satisfiedCount, entries.length);
+  return { kit, coverage, entries, hiddenEntries, satisfiedCount, percent };
 }
 
 /** Derives every kit's entries and readiness from entitled `data`, as of `today`. */
@@ -98,22 +107,17 @@ export function summarizeKits(data: AppData, today: CalendarDate): KitSummary[] 
 
   return data.kits.map((kit) => {
     const coverage = getCoverage(data, kit.type);
-    const allEntries = (itemsByOwnerId.get(kit.id) ?? [])
-      .filter((item) => isApplicable(item, coverage))
-      .map((item) => {
+    const entries: KitEntry[] = [];
+    for (const item of itemsByOwnerId.get(kit.id) ?? []) {
+      if (item.templateKey === null) entries.push(createTickEntry(item, null, today));
+      else if (isApplicable(item, coverage)) {
         const source = sourcesById.get(item.sourceId) ?? null;
-        return createEntry(item, itemsByOwnerId.get(item.id) ?? [], source, coverage, today);
-      });
-    const entries = orderEntries(allEntries.filter((entry) => !entry.item.hidden));
-    const satisfiedCount = entries.filter((entry) => entry.isSatisfied).length;
-    return {
-      kit,
-      coverage,
-      entries,
-      hiddenEntries: allEntries.filter((entry) => entry.item.hidden),
-      satisfiedCount,
-      percent: calculateReadinessPercent(satisfiedCount, entries.length),
-    };
+        entries.push(
+          createTemplateEntry(item, itemsByOwnerId.get(item.id) ?? [], source, coverage, today)
+        );
+      }
+    }
+    return summarizeKit(kit, coverage, entries);
   });
 }
 

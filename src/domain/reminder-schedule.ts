@@ -103,7 +103,7 @@ export function calculateReminderSchedule(
   const visibleItemIds = new Set<string>();
   for (const { entries } of kits) {
     for (const { stock } of entries) {
-      for (const { id } of stock) visibleItemIds.add(id);
+      for (const { id, expiry } of stock) if (expiry !== null) visibleItemIds.add(id);
     }
   }
   const firstDate = deferPastDate(toCalendarDate(now), now);
