@@ -6,6 +6,8 @@ import { lightFormat } from 'date-fns/lightFormat';
 /** A `YYYY-MM-DD` day with no time zone. String order equals date order. */
 export type CalendarDate = string;
 
+export const LAST_CALENDAR_DATE: CalendarDate = '9999-12-31';
+
 const NOON_HOUR = 12;
 
 export function toCalendarDate(instant: Date): CalendarDate {

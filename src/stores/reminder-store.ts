@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { areRemindersEnabled, isReminderRequested } from '@/domain/reminder-schedule';
+import { isStockOnlyChange } from '@/domain/stock-change';
 import { changeSettings } from '@/domain/updates/settings';
 import { createTaskQueue } from '@/lib/task-queue';
 import { createNotificationReconciler } from '@/services/notifications/notification-reconciler';
@@ -65,7 +66,8 @@ export function createReminderStore(dependencies: Dependencies): ReminderStore {
     }
 
     function handleChange({ storedData, overview }: AppState, previous: AppState): void {
-      if (overview === previous.overview) return;
+      const isSameDay = overview.today === previous.overview.today;
+      if (isSameDay && isStockOnlyChange(previous.storedData, storedData)) return;
       // Android keeps asking after a dismissed prompt, so saving dates prompts once per launch.
       if (!hasPrompted && isReminderRequested(previous.storedData, storedData)) {
         void get().requestPermission();

@@ -4,13 +4,12 @@ import type { ReactNode } from 'react';
 import { PremiumGate } from '@/components/layout/premium-gate';
 import { Screen } from '@/components/layout/screen';
 import { EmptyState } from '@/components/ui/empty-state';
+import { LAST_CALENDAR_DATE } from '@/domain/calendar-date';
 import { listStockExpiringBy } from '@/domain/expiry';
 import { useLocalizer } from '@/hooks/use-localizer';
 import { useOverview } from '@/hooks/use-stores';
 
 import { DatedStockList } from './dated-stock-list';
-
-const LAST_CALENDAR_DATE = '9999-12-31';
 
 export function ExpiryScreen(): ReactNode {
   const { t } = useLocalizer();
