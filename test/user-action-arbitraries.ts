@@ -111,7 +111,7 @@ function listItemActions(fields: fc.Arbitrary<Partial<ItemFields>>): fc.Arbitrar
       editor.runUpdate(saveItem, { ...draft, fields: { ...getItemFields(parent), ...changes } });
     }),
     createRecordAction(listTopLevelItems, fc.boolean(), (editor, { id }, hidden) =>
-      editor.runUpdate(setHidden, { itemId: id, hidden })
+      editor.runUpdate(setHidden, { itemIds: [id], hidden })
     ),
     createRecordAction(listItems, noInput, (editor, { id }) => editor.runUpdate(deleteItem, id)),
   ];

@@ -109,7 +109,10 @@ describe('summarizeAutonomy', () => {
 
   test('hidden water leaves the gauge', () => {
     const household = stockHomeKit(createFreeHousehold(), 18);
-    household.runUpdate(setHidden, { itemId: household.getItem('home', 'water').id, hidden: true });
+    household.runUpdate(setHidden, {
+      itemIds: [household.getItem('home', 'water').id],
+      hidden: true,
+    });
     expect(getAutonomy(household).hours).toBe(0);
   });
 

@@ -32,7 +32,10 @@ describe('the expiry report on 2027-01-10', () => {
   test('omits hidden stock', () => {
     const household = createPremiumHousehold();
     household.editItem('home', 'water', { heldCount: 1, expiry: '2027-01-01' });
-    household.runUpdate(setHidden, { itemId: household.getItem('home', 'water').id, hidden: true });
+    household.runUpdate(setHidden, {
+      itemIds: [household.getItem('home', 'water').id],
+      hidden: true,
+    });
     expect(household.getOverview().expiryReport.expired).toEqual([]);
   });
 });

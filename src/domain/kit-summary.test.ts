@@ -128,7 +128,7 @@ describe('visibility', () => {
     const household = createFreeHousehold();
     household.editItem('home', 'torch', { ticked: true });
     const itemId = household.getItem('home', 'torch').id;
-    household.runUpdate(setHidden, { itemId, hidden: true });
+    household.runUpdate(setHidden, { itemIds: [itemId], hidden: true });
     expect(household.getKit('home')).toMatchObject({
       percent: 0,
       hiddenEntries: [{ item: { id: itemId } }],
@@ -139,7 +139,7 @@ describe('visibility', () => {
   test('a kit with no visible item is at 0%', () => {
     const household = createFreeHousehold();
     for (const { item } of household.getKit('go').entries) {
-      household.runUpdate(setHidden, { itemId: item.id, hidden: true });
+      household.runUpdate(setHidden, { itemIds: [item.id], hidden: true });
     }
     expect(household.getKit('go')).toMatchObject({ entries: [], percent: 0 });
   });

@@ -92,7 +92,7 @@ describe('expiry reminders', () => {
 
   test('a hidden item has none', () => {
     const { runUpdate, getData, item } = createDatedHousehold();
-    runUpdate(setHidden, { itemId: item.id, hidden: true });
+    runUpdate(setHidden, { itemIds: [item.id], hidden: true });
     expect(listFireDates(getData(), 'expiry')).toEqual([]);
   });
 

@@ -107,7 +107,10 @@ test('custom items of one name in one kit stay on separate lines', () => {
 
 test('a hidden item is not listed', () => {
   const household = createFreeHousehold();
-  household.runUpdate(setHidden, { itemId: household.getItem('home', 'matches').id, hidden: true });
+  household.runUpdate(setHidden, {
+    itemIds: [household.getItem('home', 'matches').id],
+    hidden: true,
+  });
   expect(listLines(household, 'matches')).toEqual([]);
 });
 

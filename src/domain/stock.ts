@@ -38,7 +38,11 @@ export function isUsable(item: Item, today: CalendarDate): boolean {
 }
 
 /** Equal for the items that are the same supply in different kits. */
-export function getSupplyKey({ templateKey, sourceId, name }: Item): string {
+export function getSupplyKey({
+  templateKey,
+  sourceId,
+  name,
+}: Pick<Item, 'templateKey' | 'sourceId' | 'name'>): string {
   const isIdentifiedByName = templateKey === null || templateKey === 'specialNeed';
   return `${templateKey}/${sourceId}/${isIdentifiedByName ? getComparisonKey(name) : ''}`;
 }

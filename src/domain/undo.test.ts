@@ -82,7 +82,8 @@ test('reverting a purchase, a hide or a delete restores the exact document', () 
       const change = recordChange(household, () => {
         if (action === 'buy')
           household.runUpdate(markLineBought, requireValue(createShoppingList(kits)[0]));
-        else if (action === 'hide') household.runUpdate(setHidden, { itemId, hidden: true });
+        else if (action === 'hide')
+          household.runUpdate(setHidden, { itemIds: [itemId], hidden: true });
         else household.runUpdate(deleteItem, itemId);
       });
       household.runUpdate(revertChange, change);

@@ -11,7 +11,6 @@ import {
   deleteItem,
   discardStock,
   replaceStock,
-  setAllHidden,
   saveItem,
   setHeldCount,
   setHidden,
@@ -50,7 +49,7 @@ export function createActions(appStore: AppStore) {
     setHeldCount: bindUpdate(setHeldCount),
     setTicked: bindUpdate(setTicked),
     setHidden: bindUpdate(setHidden),
-    setAllHidden: bindUpdate(setAllHidden),
+
     discardStock: bindUpdate(discardStock),
     saveItem: bindUpdate(saveItem),
     deleteItem: bindUpdate(deleteItem),

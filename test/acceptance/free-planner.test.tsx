@@ -58,7 +58,7 @@ test('check 4: 4 satisfied of 10 visible items shows a ring of 40%', async () =>
     household.runUpdate(setTicked, { itemId: item.id, ticked: true });
   }
   for (const { item } of tickEntries.slice(10 - entries.length)) {
-    household.runUpdate(setHidden, { itemId: item.id, hidden: true });
+    household.runUpdate(setHidden, { itemIds: [item.id], hidden: true });
   }
 
   await renderApp({ data: household.getData() });

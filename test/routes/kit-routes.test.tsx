@@ -91,7 +91,7 @@ describe('kit detail', () => {
   test('a kit with no visible item asks for the first one', async () => {
     const household = createFreeHousehold();
     for (const { item } of household.getKit('home').entries) {
-      household.runUpdate(setHidden, { itemId: item.id, hidden: true });
+      household.runUpdate(setHidden, { itemIds: [item.id], hidden: true });
     }
     await openHomeKit(household);
     expect(screen.getByText('Add your first item')).toBeVisible();

@@ -26,7 +26,9 @@ export function RemoveItemButton({ item, entry, exit }: RemoveItemButtonProps): 
         icon={EyeOff}
         label={entry.stock.length > 1 ? t('item.hideSupply', { name }) : t('item.hide')}
         onPress={() =>
-          exit.commitAndClose(() => setHidden({ itemId: item.id, hidden: true }, { undoMessage }))
+          exit.commitAndClose(() =>
+            setHidden({ itemIds: [item.id], hidden: true }, { undoMessage })
+          )
         }
       />
     );

@@ -28,7 +28,7 @@ function KitDetail({ summary }: { summary: KitSummary }): ReactNode {
   const { t } = useLocalizer();
   const [isFiltered, setIsFiltered] = useState(false);
   const [sheet, setSheet] = useState<KitSheet | null>(null);
-  const { setAllHidden } = useActions();
+  const { setHidden } = useActions();
   const { kit, entries, hiddenEntries, percent } = summary;
   const rows = listKitRows(isFiltered ? entries.filter((entry) => !entry.isSatisfied) : entries);
   const addItem = (): void =>
@@ -39,7 +39,7 @@ function KitDetail({ summary }: { summary: KitSummary }): ReactNode {
 
   function hideAllItems(): void {
     const itemIds = entries.map(({ item }) => item.id);
-    setAllHidden({ itemIds, hidden: true }, { undoMessage: t('kits.hidden', { name: title }) });
+    setHidden({ itemIds, hidden: true }, { undoMessage: t('kits.hidden', { name: title }) });
   }
 
   const header = (

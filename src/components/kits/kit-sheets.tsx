@@ -36,10 +36,10 @@ function ReadinessSheet({ summary, onClose }: KitSheetProps): ReactNode {
 function HiddenItemsSheet({ summary: { hiddenEntries }, onClose }: KitSheetProps): ReactNode {
   const localizer = useLocalizer();
   const { t } = localizer;
-  const { setAllHidden } = useActions();
+  const { setHidden } = useActions();
 
   function unhideItems(itemIds: readonly string[]): void {
-    setAllHidden({ itemIds, hidden: false });
+    setHidden({ itemIds, hidden: false });
     if (itemIds.length === hiddenEntries.length) onClose();
   }
 

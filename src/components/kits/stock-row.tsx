@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
 import { Stepper } from '@/components/ui/stepper';
-import type { Measure } from '@/domain/amount';
+import { toAmount, type Measure } from '@/domain/amount';
 import { findStock } from '@/domain/kit-summary';
 import { MAX_HELD_COUNT } from '@/domain/limits';
 import type { Item } from '@/domain/schema';
@@ -55,7 +55,7 @@ export const StockRow = memo(function StockRow(props: StockRowProps): ReactNode 
   const packEnergy =
     item.heldCount === 0 && measure === 'energy'
       ? t('stock.each', {
-          amount: format.amount(calculateStockAmount({ ...item, heldCount: 1 }), measure),
+          amount: format.amount(toAmount(item.unitSize), measure),
         })
       : null;
   return (

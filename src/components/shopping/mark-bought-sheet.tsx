@@ -67,9 +67,9 @@ function ShareRow({ field, onChangeText }: ShareRowProps): ReactNode {
   );
 }
 
-type PurchaseFormProps = { line: ShoppingLine; onMarkBought: (line: ShoppingLine) => void };
+type MarkBoughtFormProps = { line: ShoppingLine; onMarkBought: (line: ShoppingLine) => void };
 
-function PurchaseForm({ line, onMarkBought }: PurchaseFormProps): ReactNode {
+function MarkBoughtForm({ line, onMarkBought }: MarkBoughtFormProps): ReactNode {
   const localizer = useLocalizer();
   const { t } = localizer;
   const [textsByItemId, setTextsByItemId] = useState<Record<string, string>>({});
@@ -123,11 +123,11 @@ function PurchaseForm({ line, onMarkBought }: PurchaseFormProps): ReactNode {
 export function MarkBoughtSheet({
   onClose,
   ...formProps
-}: PurchaseFormProps & { onClose: () => void }): ReactNode {
+}: MarkBoughtFormProps & { onClose: () => void }): ReactNode {
   const localizer = useLocalizer();
   return (
     <Sheet title={getEntryName(formProps.line.entry, localizer)} onClose={onClose}>
-      <PurchaseForm {...formProps} />
+      <MarkBoughtForm {...formProps} />
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
 import { createTemplateItem } from '../item-factory';
 import { ITEM_TEMPLATES, type TemplateKey } from '../item-templates';
 import type { AppData, Item } from '../schema';
-import { isHeld } from '../stock';
+import { getSupplyKey, isHeld } from '../stock';
 import { getComparisonKey } from '../text';
 import type { UpdateContext } from './apply-update';
 
@@ -21,10 +21,8 @@ function listOrigins({ household, pets, members }: AppData): ItemOrigin[] {
   ];
 }
 
-// A member has one item per special need, so the need's name is part of the identity.
 function getOriginKey(item: Pick<Item, 'kitId' | 'templateKey' | 'sourceId' | 'name'>): string {
-  const needName = item.templateKey === 'specialNeed' ? getComparisonKey(item.name) : '';
-  return `${item.kitId}/${item.sourceId}/${needName}`;
+  return `${item.kitId}/${getSupplyKey(item)}`;
 }
 
 /** Adds the items that treatments, pets and special needs lack, and removes those of removed ones. */

@@ -40,7 +40,10 @@ describe('saveItem', () => {
 
   test('new stock unhides its supply', () => {
     const household = createFreeHousehold();
-    household.runUpdate(setHidden, { itemId: household.getItem('home', 'water').id, hidden: true });
+    household.runUpdate(setHidden, {
+      itemIds: [household.getItem('home', 'water').id],
+      hidden: true,
+    });
     household.addItem('home', createBottlePack(5));
     expect(household.getEntry('home', 'water').heldAmount).toBe(5000);
   });

@@ -18,16 +18,13 @@ export const setHeldCount: Update<{ itemId: string; heldCount: number }> = (
 export const setTicked: Update<{ itemId: string; ticked: boolean }> = (data, { itemId, ticked }) =>
   patchItem(data, itemId, { ticked });
 
-export const setHidden: Update<{ itemId: string; hidden: boolean }> = (data, { itemId, hidden }) =>
-  patchItem(data, itemId, { hidden });
-
 /** Built-in items are never deleted. */
 export const deleteItem: Update<string> = (data, itemId) => ({
   ...data,
   items: data.items.filter((item) => item.id !== itemId || item.templateKey !== null),
 });
 
-export const setAllHidden: Update<{ itemIds: readonly string[]; hidden: boolean }> = (
+export const setHidden: Update<{ itemIds: readonly string[]; hidden: boolean }> = (
   data,
   { itemIds, hidden }
 ) => {
